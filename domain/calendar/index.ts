@@ -1,0 +1,5 @@
+export type * from './Clock'
+export * from './dateArithmetic'
+export * from './dateRanges'
+export * from './localTime'
+export * from './schemas'

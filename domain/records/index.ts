@@ -1,0 +1,8 @@
+export type * from './accountRecords'
+export type * from './journalRecords'
+export type * from './planRecords'
+export * from './readRecords'
+export * from './recordIds'
+export * from './RecordSet'
+export * from './stats'
+export type * from './storedRecord'

@@ -1,0 +1,4 @@
+export * from './commitRecords'
+export * from './documents'
+export type * from './DocumentStore'
+export * from './readRecords'
