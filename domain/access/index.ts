@@ -1,0 +1,4 @@
+export * from './bookLimit'
+export * from './chapterAllowance'
+export * from './chatAllowance'
+export * from './paidAccess'

@@ -1,0 +1,2 @@
+export * from './noteStates'
+export * from './noteTarget'

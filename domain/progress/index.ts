@@ -1,0 +1,4 @@
+export * from './levels'
+export * from './milestones'
+export * from './points'
+export * from './streak'
