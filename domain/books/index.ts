@@ -1,1 +1,4 @@
 export * from './book'
+export * from './catalogBooks'
+export * from './createGeneratedBook'
+export * from './searchBooks'

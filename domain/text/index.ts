@@ -1,1 +1,7 @@
+export * from './extendsStem'
+export * from './findMatchRanges'
+export * from './getOpeningSentence'
+export { collapseWhitespace, normalizeText } from './normalizeText'
+export * from './splitWords'
 export * from './textLimits'
+export * from './truncateText'

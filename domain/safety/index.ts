@@ -1,0 +1,2 @@
+export * from './detectCrisisLanguage'
+export * from './getHelpline'
