@@ -1,0 +1,5 @@
+export * from './activePlans'
+export * from './canSealDay'
+export * from './getAgenda'
+export * from './getCurrentDate'
+export * from './sealedDayContent'
