@@ -1,0 +1,25 @@
+const path = require('node:path')
+
+module.exports = function createBabelConfig(api) {
+  const isTest = api.env('test')
+
+  return {
+    // The preset runs React Compiler, which `experiments.reactCompiler` in the app config enables.
+    presets: ['babel-preset-expo'],
+    plugins: [
+      ['inline-import', { extensions: ['.sql'] }],
+      // The English text stays in the bundle, so a message that the catalog lacks still renders.
+      ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+      [
+        'react-native-unistyles/plugin',
+        {
+          // `root` is relative to Metro's project root, which is dev/ during development.
+          root: 'src',
+          autoProcessPaths: [path.join(__dirname, 'src'), path.join(__dirname, 'dev')],
+        },
+      ],
+      // Jest runs CommonJS, which has no `import()`.
+      ...(isTest ? ['dynamic-import-node'] : []),
+    ],
+  }
+}
