@@ -11,7 +11,10 @@ import {
 } from '../../records'
 
 function putProgress(records: RecordSet, progress: Progress): void {
-  const unlockedMentorIds = new Set([...progress.unlockedMentorIds, ...getEarnedMentorIds(progress)])
+  const unlockedMentorIds = new Set([
+    ...progress.unlockedMentorIds,
+    ...getEarnedMentorIds(progress),
+  ])
   records.put({ ...progress, unlockedMentorIds: [...unlockedMentorIds] })
 }
 

@@ -78,5 +78,6 @@ export async function setCheckOff(
     checkOffCount: day.checkOffCount + difference,
   }))
   if (award) await revokeAward(records, award)
-  else await grantAward(records, { id: awardId, date, stat: practice.stat, points: POINTS.checkOff })
+  else
+    await grantAward(records, { id: awardId, date, stat: practice.stat, points: POINTS.checkOff })
 }

@@ -1,13 +1,7 @@
 import { getEffectiveDate, getLaterDate, getLocalDate } from '../../calendar'
 import { AppError } from '../../errors'
 import { isReleased } from '../../plans'
-import {
-  type ChecklistItem,
-  getChapterId,
-  getDay,
-  type RecordSet,
-  type Task,
-} from '../../records'
+import { type ChecklistItem, getChapterId, getDay, type RecordSet, type Task } from '../../records'
 import type { Payload } from '../command'
 import type { CommandContext } from '../CommandContext'
 import { grantAward, updateDayActivity } from './awards'

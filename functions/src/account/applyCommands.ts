@@ -16,7 +16,11 @@ function getOutcomePath(userId: string, command: unknown): string | null {
   return data ? getPrivatePath(userId, `command:${data.id}`) : null
 }
 
-async function getOutcome(records: RecordSet, command: unknown, now: Date): Promise<CommandOutcome> {
+async function getOutcome(
+  records: RecordSet,
+  command: unknown,
+  now: Date,
+): Promise<CommandOutcome> {
   try {
     await runCommand(records, command, now)
     return { rejection: null }

@@ -82,7 +82,12 @@ export const createAccount: Handler<'createAccount'> = {
       const account = document as AccountDocument | undefined
       if (account?.deletedAt) throw new AppError('account-deleted', 'The account is being deleted')
       if (account) return
-      writeRevision(transaction, userId, 1, createAccountRecords(request, authProvider, clock.now()))
+      writeRevision(
+        transaction,
+        userId,
+        1,
+        createAccountRecords(request, authProvider, clock.now()),
+      )
     })
     return null
   },

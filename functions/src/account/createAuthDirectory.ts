@@ -1,4 +1,4 @@
-import type { Auth } from 'firebase-admin/auth'
+import { type Auth, FirebaseAuthError } from 'firebase-admin/auth'
 import type { AuthDirectory } from '../services/ServerServices'
 
 export function createAuthDirectory(auth: Auth): AuthDirectory {
@@ -12,9 +12,11 @@ export function createAuthDirectory(auth: Auth): AuthDirectory {
     },
 
     async deleteUser(userId) {
-      // Unlike `deleteUser`, this succeeds for a missing user, but it reports failures in its result.
-      const [failure] = (await auth.deleteUsers([userId])).errors
-      if (failure) throw failure.error
+      try {
+        await auth.deleteUser(userId)
+      } catch (error) {
+        if (!(error instanceof FirebaseAuthError && error.hasCode('user-not-found'))) throw error
+      }
     },
   }
 }

@@ -1,0 +1,5 @@
+export * from './detectProfileAssumptions'
+export * from './getChecklist'
+export * from './lifeQuestion'
+export * from './planStates'
+export * from './storePlanContent'
