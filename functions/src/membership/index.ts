@@ -1,0 +1,4 @@
+import { deleteAccount } from './deleteAccount'
+import { recordEntitlement } from './recordEntitlement'
+
+export const membershipHandlers = { deleteAccount, recordEntitlement }
