@@ -17,6 +17,11 @@ export const mentorChatSchema = z.object({
   timeZone: timeZoneSchema,
 })
 
+/** The record id of the user's message. `messageId` is that of the `mentorChat` request. */
+export const getChatMessageId = (messageId: string): string => `message:chat:${messageId}`
+
+export const getChatAnswerId = (messageId: string): string => `message:chatAnswer:${messageId}`
+
 export const reportMentorMessageSchema = z.object({
   messageId: recordIdSchema,
   reason: z.enum(['harmful', 'advice', 'inaccurate', 'other']),
@@ -26,6 +31,7 @@ export interface MentorCallables {
   mentorReply: { request: z.infer<typeof mentorReplySchema>; response: null }
   sealDay: {
     request: z.infer<typeof sealedDaySchema>
+    /** `question` is null with AI replies off, and while another call is writing it. */
     response: { points: StatPoints; question: string | null }
   }
   morningLine: { request: z.infer<typeof sealedDaySchema>; response: null }

@@ -1,0 +1,95 @@
+import { createGeneratedBook, searchBooks } from '@domain/books'
+import type { TaskContent } from '@domain/plans'
+import type {
+  BookReference,
+  ChapterData,
+  ChapterOutput,
+  OutlineData,
+  OutlineOutput,
+  QuestionnaireData,
+  QuestionnaireOutput,
+  ReaderProfile,
+} from '@functions/model'
+import { GENERATED_BOOK_CHAPTERS } from './generatedBookChapters'
+import { toSecondPerson } from './phrases'
+
+const MAX_PERSONAL_INSTRUCTION_LENGTH = 260
+
+const GENERATED_BOOK_QUESTIONS: QuestionnaireOutput['questions'] = [
+  {
+    text: 'What drew you to this book?',
+    kind: 'single',
+    options: ['A change I want to make', 'Feeling stuck', 'A recommendation', 'Plain curiosity'],
+  },
+  {
+    text: 'When do you have ten minutes to yourself?',
+    kind: 'single',
+    options: ['Just after waking', 'Around lunch', 'Early evening', 'Just before bed'],
+  },
+  {
+    text: 'What usually gets in your way?',
+    kind: 'multi',
+    options: ['I forget', 'I run out of energy', 'My phone', 'I aim too high'],
+  },
+  { text: 'What would you like to be different in a month?', kind: 'text', options: [] },
+]
+
+/** Compares titles only, since a user may type the author in any form. */
+function isIndexedBook({ title }: BookReference): boolean {
+  const { catalogBooks, generationCandidates } = searchBooks(title)
+  const getTitleKey = (bookTitle: string): string => createGeneratedBook(bookTitle, '').id
+  return [...catalogBooks, ...generationCandidates].some(
+    (book) => getTitleKey(book.title) === getTitleKey(title),
+  )
+}
+
+export function composeQuestionnaire(data: QuestionnaireData): QuestionnaireOutput {
+  const { book, exampleQuestions } = data
+  if (exampleQuestions.length > 0) return { bookStatus: 'known', questions: exampleQuestions }
+  return isIndexedBook(book)
+    ? { bookStatus: 'known', questions: GENERATED_BOOK_QUESTIONS }
+    : { bookStatus: 'unknown', questions: [] }
+}
+
+export function composeOutline({ book }: OutlineData): OutlineOutput {
+  return isIndexedBook(book)
+    ? { bookStatus: 'known', chapterTitles: GENERATED_BOOK_CHAPTERS.map(({ title }) => title) }
+    : { bookStatus: 'unknown', chapterTitles: [] }
+}
+
+/** Returns a sentence that recalls one of the reader's answers, a different one each chapter. */
+function recallAnswer({ answers }: ReaderProfile, chapterOrder: number): string | null {
+  const entry = answers[(chapterOrder - 1) % answers.length]
+  const [answer] = [entry?.answer ?? []].flat()
+  if (!answer) return null
+  const phrase = toSecondPerson(answer)
+  return phrase.startsWith('you ')
+    ? `You said ${phrase}, so start there.`
+    : `Keep your own answer in mind: ${phrase}.`
+}
+
+function personalizeInstruction(instruction: string, data: ChapterData): string {
+  const sentence = recallAnswer(data.reader, data.chapter.order)
+  const personalInstruction = `${instruction} ${sentence}`
+  return sentence && personalInstruction.length <= MAX_PERSONAL_INSTRUCTION_LENGTH
+    ? personalInstruction
+    : instruction
+}
+
+export function composeChapter(data: ChapterData): ChapterOutput {
+  const { order, taskSlots } = data.chapter
+  const genericChapter = GENERATED_BOOK_CHAPTERS[(order - 1) % GENERATED_BOOK_CHAPTERS.length]!
+  const tasks = taskSlots.map(({ kind, fallbackTask }) => {
+    const task: Omit<TaskContent, 'kind' | 'stat'> = fallbackTask ?? genericChapter[kind]
+    return {
+      title: task.title,
+      instruction:
+        kind === 'reflect' ? personalizeInstruction(task.instruction, data) : task.instruction,
+      shortInstruction: task.shortInstruction,
+      why: task.why,
+      stem: task.stem ?? null,
+      checklist: task.checklist ?? [],
+    }
+  })
+  return { tasks }
+}

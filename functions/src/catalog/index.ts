@@ -1,0 +1,2 @@
+export * from './catalogSchema'
+export * from './findCatalogContent'

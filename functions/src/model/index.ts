@@ -1,0 +1,11 @@
+// `createChatCompletionsGenerator` is imported by path, so that only entry points load the model SDK.
+export type * from './ContentGenerator'
+export * from './createUnconfiguredGenerator'
+export * from './generateValidated'
+export * from './InvalidOutputError'
+export * from './modelConcurrency'
+export * from './requests/chapterRequest'
+export * from './requests/mentorRequests'
+export * from './requests/outlineRequest'
+export * from './requests/questionnaireRequest'
+export * from './requests/readerProfile'

@@ -1,0 +1,2 @@
+export * from './ReservationLedger'
+export * from './commitReserved'
