@@ -79,7 +79,11 @@ export const MENTOR_STYLES: Record<string, MentorStyle> = {
   },
   'miyamoto-musashi': {
     frameClause: (clause) => `You see that ${clause}.`,
-    remarks: ['One cut. Then the next.', 'Remove what is not needed.', 'Practise it until it is plain.'],
+    remarks: [
+      'One cut. Then the next.',
+      'Remove what is not needed.',
+      'Practise it until it is plain.',
+    ],
   },
   rumi: {
     frameClause: (clause) => `Dear one, you say that ${clause}.`,
@@ -91,6 +95,10 @@ export const MENTOR_STYLES: Record<string, MentorStyle> = {
   },
   laozi: {
     frameClause: (clause) => `So, ${clause}.`,
-    remarks: ['Water does not push.', 'Do less, and see what remains.', 'The stream clears when it is left alone.'],
+    remarks: [
+      'Water does not push.',
+      'Do less, and see what remains.',
+      'The stream clears when it is left alone.',
+    ],
   },
 }

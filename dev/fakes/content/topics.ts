@@ -96,7 +96,10 @@ const TOPICS: Topic[] = [
       'Something you already do each day can carry something new.',
       'The first minutes of a day set its pace.',
     ],
-    questions: ['What could follow straight after it?', 'What would make that moment easier to keep?'],
+    questions: [
+      'What could follow straight after it?',
+      'What would make that moment easier to keep?',
+    ],
     morningLine: 'Here is the morning you wrote about. Begin it the way you meant to.',
     suggestion: 'Keep the same moment each day, so that it does the remembering for you.',
     checklistItem: 'Tie it to your first drink of the day',

@@ -55,7 +55,9 @@ export async function findSendableMessages(
   records: RecordSet,
   entries: ThreadEntry[],
 ): Promise<MentorMessage[]> {
-  const notes = await findSendableNotes(records, [...new Set(entries.flatMap((entry) => entry.noteIds))])
+  const notes = await findSendableNotes(records, [
+    ...new Set(entries.flatMap((entry) => entry.noteIds)),
+  ])
   const messageIds = entries
     .filter(({ noteIds }) => noteIds.every((noteId) => notes.some(({ id }) => id === noteId)))
     .map(({ messageId }) => messageId)

@@ -1,7 +1,12 @@
 import type { CallableRequest } from '@domain/api'
 import type { MentorMessage, RecordSet } from '@domain/records'
 import type { ChatData } from '../model'
-import { appendEntries, type ChatThread, findSendableMessages, type ThreadEntry } from './chatThread'
+import {
+  appendEntries,
+  type ChatThread,
+  findSendableMessages,
+  type ThreadEntry,
+} from './chatThread'
 import { createMentorData, findEarlierNotes, findNoteTask } from './mentorContext'
 
 export interface ChatContext {

@@ -74,7 +74,10 @@ export async function mentorChat(context: HandlerContext, request: Request): Pro
 
   const { aiSettingVersion, reservation, data, openingEntries, noteIds } = generation
   await cancelOnFailure(context, reservation, async () => {
-    const output = await generateMessage(contentGenerator, createChatRequest(getMentor(mentorId), data))
+    const output = await generateMessage(
+      contentGenerator,
+      createChatRequest(getMentor(mentorId), data),
+    )
 
     await commitReserved(context, reservation, async (records, ledger, transaction) => {
       const thread = await readThread(transaction, userId, mentorId)

@@ -67,7 +67,10 @@ async function createReplyData(records: RecordSet, note: Note): Promise<ReplyDat
 }
 
 /** Returns null for a failure that a retry would not fix. */
-async function generateReply(context: HandlerContext, data: ReplyData): Promise<ReplyOutput | null> {
+async function generateReply(
+  context: HandlerContext,
+  data: ReplyData,
+): Promise<ReplyOutput | null> {
   try {
     const request = createReplyRequest(getMentor(data.mentorId), data)
     return await generateMessage(context.contentGenerator, request)
@@ -128,7 +131,9 @@ export async function mentorReply(
     records.put({ ...note, replyStatus: output ? 'replied' : 'none' })
     if (!output) return
     const { mentorId } = data
-    records.put(createMessage({ id, mentorId, noteId, kind: 'reply', text: output.text }, clock.now()))
+    records.put(
+      createMessage({ id, mentorId, noteId, kind: 'reply', text: output.text }, clock.now()),
+    )
     await storeChecklist(records, note, data, output)
   })
   return null

@@ -67,7 +67,12 @@ async function storeSealedDayMessage(
   const { getId, getFallbackText } = MESSAGE_KINDS[kind]
 
   function putMessage(records: RecordSet, date: string, mentorId: string, text?: string): string {
-    const fields = { id: getId(date), mentorId, kind, text: text ?? getFallbackText(mentorId, date) }
+    const fields = {
+      id: getId(date),
+      mentorId,
+      kind,
+      text: text ?? getFallbackText(mentorId, date),
+    }
     records.put(createMessage(fields, clock.now()))
     return fields.text
   }
@@ -89,7 +94,11 @@ async function storeSealedDayMessage(
       return { day, text: putMessage(records, day.date, user.activeMentorId) }
     }
     const dayContext = await loadDayContext(records, day, user.activeMentorId)
-    return { day, text: null, generation: { ...dayContext, reservation: ledger.reserve(id, clock.now()) } }
+    return {
+      day,
+      text: null,
+      generation: { ...dayContext, reservation: ledger.reserve(id, clock.now()) },
+    }
   })
   if (!generation) return { day, text }
 

@@ -35,7 +35,9 @@ function withAbortSignal(generator: ContentGenerator, abortSignal: AbortSignal):
 }
 
 /** Generates every chapter of `book` in parallel, or rejects and aborts the remaining requests. */
-export async function generateChapters(options: PlanGenerationOptions): Promise<GeneratedChapter[]> {
+export async function generateChapters(
+  options: PlanGenerationOptions,
+): Promise<GeneratedChapter[]> {
   const { concurrency, book, reader, onProgress } = options
   const abortController = new AbortController()
   const timeoutId = setTimeout(() => abortController.abort(), PLAN_TIMEOUT_MS)

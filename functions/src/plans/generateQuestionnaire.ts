@@ -30,7 +30,13 @@ function resolveBook({ bookId, book }: Request): Book {
 
 function createQuestionnaire(book: Book, bookQuestions: Question[]): Questionnaire {
   const id = getQuestionnaireId(book.id)
-  return { type: 'questionnaire', id, book, questions: [LIFE_QUESTION, ...bookQuestions], answers: [] }
+  return {
+    type: 'questionnaire',
+    id,
+    book,
+    questions: [LIFE_QUESTION, ...bookQuestions],
+    answers: [],
+  }
 }
 
 export async function generateQuestionnaire(

@@ -15,7 +15,10 @@ import {
 } from '../model'
 import { assertBookKnown } from './generationRules'
 
-const chapterTitlesSchema = z.array(chapterTitleSchema).min(MIN_CHAPTER_COUNT).max(MAX_CHAPTER_COUNT)
+const chapterTitlesSchema = z
+  .array(chapterTitleSchema)
+  .min(MIN_CHAPTER_COUNT)
+  .max(MAX_CHAPTER_COUNT)
 
 /** Repeats through a generated book. The first two entries reach all four stats. */
 const STAT_ROTATION: Record<TaskSlot['kind'], Stat>[] = [

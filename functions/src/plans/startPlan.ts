@@ -53,7 +53,10 @@ export function storeAnswers(context: HandlerContext, request: Request): Promise
 }
 
 /** Reserves a generation. Returns null when the plan is ready without a model call. */
-export function startPlan(context: HandlerContext, request: Request): Promise<PlanGeneration | null> {
+export function startPlan(
+  context: HandlerContext,
+  request: Request,
+): Promise<PlanGeneration | null> {
   return commitWithLedger(context, async (records, ledger) => {
     const moment = { timestamp: context.clock.now(), timeZone: request.timeZone }
     const questionnaire = await records.get('questionnaire', request.questionnaireId)

@@ -88,7 +88,10 @@ function createMentorRequest<Output>(
   }
 }
 
-export function createReplyRequest(mentor: Mentor, data: ReplyData): GenerationRequest<ReplyOutput> {
+export function createReplyRequest(
+  mentor: Mentor,
+  data: ReplyData,
+): GenerationRequest<ReplyOutput> {
   const request = { name: 'reply', instructions: REPLY_INSTRUCTIONS, outputSchema: replySchema }
   return createMentorRequest(mentor, data, request, 'note')
 }
@@ -104,7 +107,10 @@ export function createSealedDayRequest(
   return { ...createMentorRequest(mentor, data, request, 'note'), timeoutMs: 10_000 }
 }
 
-export function createChatRequest(mentor: Mentor, data: ChatData): GenerationRequest<MessageOutput> {
+export function createChatRequest(
+  mentor: Mentor,
+  data: ChatData,
+): GenerationRequest<MessageOutput> {
   const request = { name: 'chat', instructions: CHAT_INSTRUCTIONS, outputSchema: messageSchema }
   return createMentorRequest(mentor, data, request, 'message')
 }
