@@ -32,8 +32,8 @@ async function getReleasedChapters(records: RecordSet, day: Day): Promise<PlanCh
   const chapters = await records.findMany('chapter', [...day.chapterIds, ...nextDay.chapterIds])
   const releasedChapters: PlanChapter[] = []
   for (const chapter of chapters.filter((item) => isReleased(item, day.date))) {
-    const plan = await records.get('plan', chapter.planId)
-    if (plan.stoppedAt === null) releasedChapters.push({ plan, chapter })
+    const plan = await records.find('plan', chapter.planId)
+    if (plan?.stoppedAt === null) releasedChapters.push({ plan, chapter })
   }
   return releasedChapters
 }

@@ -1,0 +1,5 @@
+export { SEAL_NOTES_PARENT_ID } from './getIndexColumns'
+export * from './localValues'
+export * from './openDatabase'
+export * from './records'
+export * from './schema'

@@ -1,0 +1,18 @@
+import type { QueryClient } from '@tanstack/react-query'
+import type { Moment } from '@domain/calendar'
+import type { Database } from '@/data'
+import type { Services } from '@/services'
+import type { SyncEngine } from '@/sync'
+
+/** One account, open on this device. Every operation takes it as its first argument. */
+export interface Session {
+  userId: string
+  services: Services
+  database: Database
+  queryClient: QueryClient
+  sync: SyncEngine
+}
+
+export function getMoment({ services: { clock } }: Pick<Session, 'services'>): Moment {
+  return { timestamp: clock.now(), timeZone: clock.getTimeZone() }
+}

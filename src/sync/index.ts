@@ -1,0 +1,2 @@
+export * from './createSyncEngine'
+export { countOutboxEntries, enqueueCommands } from './outbox'

@@ -1,0 +1,94 @@
+import { inArray, sql } from 'drizzle-orm'
+import { AppError } from '@domain/errors'
+import type { StoredRecord } from '@domain/records'
+import { type Connection, getLocalValue, recordsTable, setLocalValue, writeRecords } from '@/data'
+import type { RecordCursor } from '@/services'
+import { countOutboxEntries } from './outbox'
+import type { SyncContext } from './SyncContext'
+
+const PULL_STATE_KEY = 'pullState'
+const PAGE_SIZE = 300
+const DIRTY_BATCH_SIZE = 30
+
+interface PullState {
+  cursor: RecordCursor | null
+  /** False between the pages of one pull, when the cursor can be inside a revision. */
+  isComplete: boolean
+}
+
+/**
+ * Writes server records unless a command is queued, whose effect they would lack.
+ * Returns whether it wrote.
+ */
+async function applyServerRecords(
+  context: SyncContext,
+  records: StoredRecord[],
+  writeAlso: (connection: Connection) => Promise<unknown>,
+): Promise<boolean> {
+  const isApplied = await context.database.write(async (connection) => {
+    if ((await countOutboxEntries(connection)) > 0) return false
+    await writeRecords(connection, records, { isDirty: false })
+    await writeAlso(connection)
+    return true
+  })
+  if (isApplied && records.length > 0) context.onRecordsChanged(records.map(({ type }) => type))
+  return isApplied
+}
+
+async function pullPages(context: SyncContext, revision: number): Promise<boolean> {
+  const { userId, database, backend } = context
+  let state = (await database.read((connection) =>
+    getLocalValue<PullState>(connection, PULL_STATE_KEY),
+  )) ?? { cursor: null, isComplete: false }
+  if (state.isComplete && state.cursor?.revision === revision) return true
+
+  do {
+    const page = await backend.listRecords(userId, state.cursor, PAGE_SIZE)
+    const last = page.at(-1)
+    const nextState: PullState = {
+      cursor: last ? { revision: last.revision, id: last.record.id } : state.cursor,
+      isComplete: page.length < PAGE_SIZE,
+    }
+    const records = page.map(({ record }) => record)
+    const isApplied = await applyServerRecords(context, records, (connection) =>
+      setLocalValue(connection, PULL_STATE_KEY, nextState),
+    )
+    if (!isApplied) return false
+    state = nextState
+    context.onHistoryProgress(
+      state.isComplete ? null : Math.min(1, (last?.revision ?? 0) / revision),
+    )
+  } while (!state.isComplete)
+  return true
+}
+
+/** A row stays dirty when the server refused its command or gave it another effect. */
+async function replaceDirtyRows(context: SyncContext): Promise<boolean> {
+  for (;;) {
+    const rows = await context.database.read((connection) =>
+      connection
+        .select({ id: recordsTable.id })
+        .from(recordsTable)
+        // SQLite uses a partial index only when the condition is literal.
+        .where(sql`is_dirty = 1`)
+        .limit(DIRTY_BATCH_SIZE),
+    )
+    if (rows.length === 0) return true
+
+    const ids = rows.map((row) => row.id)
+    const records = await context.backend.getRecords(context.userId, ids)
+    const missingIds = ids.filter((id) => !records.some((record) => record.id === id))
+    const isApplied = await applyServerRecords(context, records, (connection) =>
+      connection.delete(recordsTable).where(inArray(recordsTable.id, missingIds)),
+    )
+    if (!isApplied) return false
+    if (missingIds.length > 0) context.onRecordsChanged(['tombstone'])
+  }
+}
+
+/** Brings the device level with the server. Returns false when a new command interrupted it. */
+export async function pullRecords(context: SyncContext): Promise<boolean> {
+  const revision = await context.backend.getRevision(context.userId)
+  if (revision === null) throw new AppError('account-deleted', 'The account does not exist')
+  return (await pullPages(context, revision)) && replaceDirtyRows(context)
+}

@@ -1,0 +1,5 @@
+export * from './addTestBook'
+export * from './createTestDevice'
+export * from './createTestServer'
+export * from './createTestServices'
+export * from './dailyActions'
