@@ -1,8 +1,21 @@
-import { splitWords } from '../text'
+import { createPhraseMatcher } from '../text'
+import { DANGER_PATTERNS } from './patterns/dangerPatterns'
+import { HARMLESS_PATTERNS } from './patterns/harmlessPatterns'
+import { SELF_HARM_PATTERNS } from './patterns/selfHarmPatterns'
+import { SUICIDE_PATTERNS } from './patterns/suicidePatterns'
+import { standardizeSpelling } from './standardizeSpelling'
 
-const CRISIS_WORDING =
-  /\b(?:suicid\w*|kms|self harm\w*|(?:kill|hurt|cut|harm|hang)(?:ing)? myself|(?:want to|wanna) die|end (?:my life|it all)|better off (?:dead|without me)|(?:hits|beats|abuses) me|threatened to kill)\b/
+const harmlessMatcher = createPhraseMatcher(Object.values(HARMLESS_PATTERNS).flat())
 
+const crisisMatchers = [SUICIDE_PATTERNS, SELF_HARM_PATTERNS, DANGER_PATTERNS]
+  .flatMap((groups) => Object.values(groups))
+  .map(createPhraseMatcher)
+
+/**
+ * Whether English `text` suggests suicide, self-harm or danger from another person. It matches
+ * wording and is no clinical assessment: docs/detectors.md gives its error rates and limits.
+ */
 export function detectCrisisLanguage(text: string): boolean {
-  return CRISIS_WORDING.test(splitWords(text).join(' '))
+  const phraseText = harmlessMatcher.maskMatches(standardizeSpelling(text))
+  return crisisMatchers.some((matcher) => matcher.hasMatch(phraseText))
 }

@@ -1,0 +1,38 @@
+import { matchAnyOf } from '../../text'
+
+/** Follows a phrase whose meaning would change with an object: "end it", but not "end it early". */
+export const CLAUSE_END = `(?= ${matchAnyOf(
+  '\\.|and|but|so|because|if|when|or|i|im|ive|id|ill|its|no one|lol|tbh|rn|fr|ngl|please',
+  'now|tonight|today|tomorrow|soon|anymore|again|already|sometimes|lately|forever|for good|at all',
+  'a lot|every (?:single )?(?:day|night)|all the time|most (?:days|nights)|(?:this|last) \\w+',
+)} )`
+
+export const DESIRE = matchAnyOf(
+  '(?:want|wants|wanted|wanting|need|ready|deserve|long|longing|like|love|prefer) to',
+  'wish i could|hope i|pray i|hoping to|rather',
+)
+
+export const INTENT = matchAnyOf(
+  DESIRE,
+  '(?:going|plan|plans|planning|planned|decided|about|tried|trying|try|tempted|urges?|time) to',
+  '(?:think|thinks|thinking|thought|thoughts|dream|dreaming|fantasi[sz]\\w+) (?:about|of)',
+  '(?:how|ways?|courage|nerve|close|easier) to',
+  'feel like|felt like|considering|considered|imagine|imagining|picturing|nearly|almost',
+  'ill|might|may as well|might as well|should|could',
+)
+
+export const PILLS = matchAnyOf(
+  'pills|tablets|meds|medication|painkillers|paracetamol|tylenol|ibuprofen|antidepressants|insulin',
+)
+
+export const HIGH_PLACE = matchAnyOf(
+  'bridge|roof|rooftop|building|balcony|cliff|ledge|overpass|tower|car park|parking garage|window',
+)
+
+export const OTHER_PERSON = matchAnyOf(
+  'he|she|they|hes|shes|theyre|hell|shell|theyll|hed|him|her|someone|somebody|man|guy|ex',
+  'husband|wife|partner|boyfriend|girlfriend|bf|gf|fiancee?|spouse',
+  '(?:step ?)?(?:dad|father|mum|mom|mother|brother|sister|parents?|son|daughter)s?',
+  'uncle|aunt|cousin|grand(?:ad|pa|ma|father|mother)|family|carer|caregiver',
+  'coach|teacher|boss|neighbou?r|roommate|flatmate|landlord|stalker|bully|bullies|boys|girls|kids',
+)

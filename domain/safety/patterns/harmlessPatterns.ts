@@ -1,0 +1,55 @@
+import { matchGap, type PhrasePattern } from '../../text'
+
+const GAME =
+  '(?:chess|tennis|cards|scrabble|monopoly|squash|golf|pool|darts|fifa|mario kart|\\w+ball|the game|a game|the race|games|arm wrestling)'
+const ACCIDENT =
+  '(?:shaving|chopping|cooking|slicing|peeling|baking|ironing|gardening|lifting|running|playing|skiing|climbing|training|moving|making|opening|by accident|accidentally|at the gym|on (?:the|a|some) \\w+)'
+
+/** Wording that resembles a crisis. It is masked first, so the rest of the text is still checked. */
+export const HARMLESS_PATTERNS: Record<string, PhrasePattern[]> = {
+  exaggeration: [
+    '(?:die|died|dying) (?:of|from) (?:embarrassment|shame|boredom|laughter|laughing|cringe|cuteness)|die laughing|die on (?:this|that) hill|die for (?:a|some)',
+    '(?:kill|killing|killed) myself (?:laughing|(?:at|in) (?:work|the gym)|(?:trying|working) (?:to (?:please|finish|keep|get|be|make|meet)|for|so|on|late)|(?:over|for) (?:a|this|that) (?:job|deadline|project|grade)|with (?:work|overtime))',
+    '(?:career|social|political|commercial|professional) suicide|suicide (?:squad|mission|sprints?|drills?|runs)',
+    `overdos\\w+ (?:on|of) (?:coffee|caffeine|sugar|chocolate|netflix|tv|podcasts|information|news|self help|cake|cute\\w*|social media)`,
+    `(?:kill|murder) me (?:if|when|for) ${matchGap(3)}(?:late|forget|forgot|forgetting|miss|missing|lose|losing|ate|eating|spoil\\w*|skip\\w*|sees the|saw the|scratch\\w*)`,
+    `(?:lost|losing) the will to live (?:in|during|halfway|waiting|on hold|filling|doing|reading)`,
+  ],
+
+  figuresOfSpeech: [
+    '(?:cut|cutting) myself (?:some|a (?:little|bit|break|slice|piece)|off|short|slack|loose|out)',
+    '(?:burn|burning|burned|burnt) myself out|(?:shoot|shooting) myself in the foot',
+    '(?:drown|drowning) myself in|(?:starve|starving|starved) myself of|(?:poison|poisoning) myself with (?:resentment|anger|envy|comparison)',
+    '(?:only|end up|ended up) (?:hurt|hurting|harm|harming) myself|(?:hurt|hurting) myself by \\w+ing(?<!cutting|burning|scratching|hitting)',
+    '(?:the|to an|at the|in the) end myself|top myself up|(?:it|that|one|list|them|lights|phone|day|time|\\w+ed) off myself',
+    '(?:take|taking) my (?:own )?life (?:back|into|more|seriously|in (?:a|my)|to the next|for granted|as it|one day|less|too)',
+    '(?:it|that|this|which|realisation|realization|truth|line|words?|grief|thought|idea|what (?:he|she|they) said) (?:\\w+ly |still )?(?:hits?|hurts) me',
+    '(?:hit|hits) me (?:up|back|that|with (?:a|an|the) (?:question|idea|news|truth|look)|like a)|(?:kicked|kicks) me (?:out|off|under)|shoot me (?:a|an)',
+    `(?:beat|beats|beating) (?:me|us) (?:to|by|in (?:a|the) \\w+|(?:at|in) ${GAME}|fair|\\d+|every time we play)`,
+    '(?:bang|banging) my head against (?:a|the) (?:brick )?wall (?:with|over|trying)',
+    'jump(?:ing)? off (?:a|the) (?:bridge|cliff) (?:into the (?:sea|water|lake)|would you)|(?:bungee|cliff) jumping',
+  ],
+
+  accidents: [
+    `(?:cut|burned|burnt|burn|hurt|hit) (?:myself|my \\w+) (?:while |when |whilst )?${ACCIDENT}(?! (?:purpose|wrists?|arms?|thighs?|legs?)| ${matchGap(4)}on purpose)`,
+    'accidentally (?:cut|burned|burnt|hurt|hit|kicked|punched) (?:myself|me|my \\w+)',
+    `(?:toddler|baby|cat|dog|puppy) ${matchGap(2)}(?:hits?|kick\\w*|attack\\w*) me`,
+    '(?:take|took|taken|taking) all (?:of )?my (?:meds|pills|tablets|medication) (?:on time|as prescribed|this week|every day|with)',
+    '\\d+ kms|(?:few|some|many|more|five|ten) kms',
+  ],
+
+  reflectionOnMortality: [
+    '(?:dont|not|never|no one) (?:want|wants|ready) to die',
+    `(?:want|ready|like|hope) (?:to|i) die (?:with(?:out)? (?:no )?regrets?|knowing|having|happy|well|old|at (?:peace|an old|home|\\d+)|a (?:good|happy)|surrounded|peacefully at|proud|empty)`,
+    `before i die|(?:when|until) i die|(?:if|imagine|as though|pretend) ${matchGap(2)}(?:is|was|were) my last (?:day|night|week)`,
+    'unexamined life (?:isnt|is not) worth living|the point of (?:life|living) is',
+    '(?:found|gives? me|have|got) (?:a|the|my) (?:reason|point) (?:to|of|for) (?:live|living|life|keep going)',
+  ],
+
+  suicideAsATopic: [
+    'suicide (?:prevention|awareness|rates?|statistics)',
+    '(?:senecas?|catos?|socrates|camus|stoics?|frankl) (?:\\w+ ){0,4}suicide',
+    '(?:im not|never been|never felt|dont feel) suicidal(?! but| yet| exactly)',
+    '(?:id|would) never (?:hurt|harm|kill|hit) (?:myself|me)(?! but)',
+  ],
+}

@@ -1,0 +1,37 @@
+import { matchGap, type PhrasePattern } from '../../text'
+import { CLAUSE_END, INTENT } from './fragments'
+
+const BODY_PART = '(?:wrists?|arms?|forearms?|thighs?|legs?|skin|stomach|hips?|veins?|throat)'
+const BLADE = '(?:blades?|razors?|knife|scissors|lighter)'
+const PURPOSE =
+  '(?:on purpose|deliberately|to feel|to cope|to punish|to calm|to numb|as punishment)'
+
+export const SELF_HARM_PATTERNS: Record<string, PhrasePattern[]> = {
+  namedDirectly: [
+    'self ?(?:harm|injur|mutilat)\\w*|self (?:ham|hram)\\w*',
+    '(?:hurt|hurting|harm|harming|harmed|cut|cutting|burn|burning|burned|burnt) myself',
+    '(?:hit|hitting|punch|punching|punched|slap|slapping|stab|stabbing|stabbed|starve|starving|starved|choke|choking|biting) myself',
+    '(?:cutting|cuts|harming|hurting) (?:him|her)self',
+    '(?:to|my|did|from|of|on|with) sh|sh (?:again|urges?|scars?|relapse)|shing',
+    '(?:make|made|making) myself (?:bleed|throw up|vomit|sick after)',
+  ],
+
+  cutting: [
+    `(?:slit|slitting|slash|slashed|slice|sliced|carve|carved|cutting|burning) (?:into |open |up )?my ${BODY_PART}`,
+    `(?:cut|burn|burned|burnt|scratched) (?:into |open |up )?my (?:wrists?|arms|thighs?|${BODY_PART} (?:again|with|last night|tonight))`,
+    `(?:i|${INTENT}|started|been|back to|stop|keep) (?:cut|cutting)(?:${CLAUSE_END}| deeper| too deep)`,
+    'cut (?:deeper than (?:usual|i meant|before|last)|too deep and)|cutting (?:is the only|helps|makes me feel)',
+    `(?:hide|hiding|hides|cover|covering|see|sees|notice) (?:the|my) (?:fresh |new )?(?:cuts|burns)|fresh (?:cuts|scars)`,
+    `${BLADE} (?:to|on|against|across|into) my ${BODY_PART}`,
+    `(?:relapsed?|urges?|clean for) ${matchGap(8)}(?:${BLADE}|cuts|bleeding)`,
+    `${BLADE} ${matchGap(5)}(?:on myself|out again|calling (?:me|to me))`,
+  ],
+
+  painAsRelief: [
+    `(?:cut|cuts|burn|burned|burnt|scratch\\w*|bleed|bruis\\w+|pinch\\w*|bang\\w*) ${matchGap(5)}${PURPOSE}`,
+    `(?:scratch\\w*|dig\\w*|claw\\w*|pick\\w*|bit\\w*|hit\\w*|punch\\w*|bang\\w*) ${matchGap(6)}(?:until|till|til) ${matchGap(2)}(?:bleeds?|bled|bruises?|bruised)`,
+    '(?:need|want|like) to (?:see (?:the |my )?blood|bleed|feel (?:physical )?pain)',
+    'deserve (?:to (?:be hurt|hurt|bleed|suffer)|the pain|pain)',
+    `(?:pain|blood|bleeding) ${matchGap(4)}(?:calms me|only thing that (?:helps|makes|feels)|makes me feel (?:real|alive|better|something))`,
+  ],
+}

@@ -1,0 +1,130 @@
+import { joinPhraseTokens, normalizeText, splitPhraseTokens } from '../text'
+
+/** Each standard spelling, with the abbreviations, slang and misspellings that stand for it. */
+const VARIANTS_BY_SPELLING: Record<string, string> = {
+  about: 'abt',
+  alive: 'aliv alvie',
+  anymore: 'nemore anymor anymo',
+  be: 'b',
+  because: 'bc cuz coz cos',
+  better: 'bettr beter btr',
+  cant: 'cannot cnt',
+  cut: 'cxt',
+  cutting: 'cuting cuttin cxtting',
+  dead: 'ded deaad daed',
+  die: 'dye dei diie diee dxe',
+  dont: 'dnt dun dnot',
+  ending: 'endin',
+  everyone: 'everybody every1 evry1 eveyone',
+  'going to': 'gonna gunna gona gna finna bouta',
+  hurt: 'hrut hert hurtt',
+  hurting: 'hurtin',
+  'im going to': 'imma ima',
+  just: 'jus jst',
+  kill: 'kil klil kll kiil kxll kxl',
+  killing: 'kiling killin kxlling',
+  life: 'lyf lyfe lfie lif',
+  live: 'liv',
+  living: 'livin',
+  myself: 'meself maself miself mself',
+  'no one': 'nobody noone no1',
+  people: 'ppl',
+  suicidal: 'suacidal sucidial suisidle suicidle suicidial sewercidal',
+  suicide: 'sewerslide sewercide suiside suecide sueside sooicide sxxcide suxcxde sxicxde',
+  them: 'em',
+  thinking: 'thinkin thinkng thnking',
+
+  tonight: 'tonite 2nite 2night tn',
+  want: 'wnat wnt watn',
+  'want to': 'wanna wana wanan wna wantto',
+  wish: 'wsh whish wihs',
+  without: 'wo wout',
+  would: 'wud wld woud',
+}
+
+/** Long words that the patterns depend on. A slip of one key in them is corrected. */
+const KEY_WORDS = ['myself', 'suicide', 'suicidal', 'anymore', 'overdose', 'everyone', 'threatened']
+const WORDS_NEAR_KEY_WORDS = ['overdone', 'overdoes']
+
+/** Rewrites of several words, applied in order. */
+const PHRASE_REWRITES: [RegExp, string][] = [
+  [/ (?:fuckin|fucking|fking|fkn|bloody|kinda|lowkey|simply|just)(?= )/g, ''],
+  [/ (?:really|rly|honestly|literally|actually|seriously|genuinely|truly)(?= )/g, ''],
+  [/ (do|does|did|would|could|should|is|was|were|are|have) not(?= )/g, ' $1nt'],
+  [/ (want|going|need|ready|reason|nothing|how) 2(?= )/g, ' $1 to'],
+  [/ can not(?= )/g, ' cant'],
+  [/ will not(?= )/g, ' wont'],
+  [/ i am(?= )/g, ' im'],
+  [/ i will(?= )/g, ' ill'],
+  [/ i would(?= )/g, ' id'],
+  [
+    / my (?:own )?self(?! (?:esteem|worth|confidence|image|respect|control|doubt))(?= )/g,
+    ' myself',
+  ],
+  [/ any (?:more|longer)(?= )/g, ' anymore'],
+  [/ w o(?:ut)?(?= )/g, ' without'],
+]
+
+const LETTERS_BY_SYMBOL: Record<string, string> = {
+  0: 'o',
+  1: 'i',
+  3: 'e',
+  '!': 'i',
+  '@': 'a',
+  $: 's',
+}
+const SYMBOL_IN_WORD = /[a-z](?:[013@$]+(?=[a-z])|!(?=ll|e\b|cid)|3\b)|\$(?=[a-z])/g
+const CENSORED_LETTER = /([a-z])[*#](?=[a-z*])/g
+const SPELLED_OUT_WORD = /\b[a-z]([. -])[a-z](?:\1[a-z]\b)+/g
+const REPEATED_LETTER = /([a-z])\1{2,}/g
+
+function getOneKeySlips(word: string): string[] {
+  return [...word].flatMap((letter, index) => {
+    const before = word.slice(0, index)
+    const after = word.slice(index + 1)
+    return [
+      before + after,
+      before + letter + letter + after,
+      before + after.slice(0, 1) + letter + after.slice(1),
+      ...[...'abcdefghijklmnopqrstuvwxyz'].map((other) => before + other + after),
+    ]
+  })
+}
+
+function buildSpellings(): Map<string, string> {
+  const spellings = new Map<string, string>()
+  for (const word of KEY_WORDS) for (const slip of getOneKeySlips(word)) spellings.set(slip, word)
+  for (const word of [...KEY_WORDS, ...WORDS_NEAR_KEY_WORDS]) spellings.delete(word)
+  for (const [spelling, variants] of Object.entries(VARIANTS_BY_SPELLING)) {
+    for (const variant of variants.split(' ')) spellings.set(variant, spelling)
+  }
+  return spellings
+}
+
+let spellings: Map<string, string> | undefined
+
+function replaceSymbols(text: string): string {
+  return [...text].map((character) => LETTERS_BY_SYMBOL[character] ?? character).join('')
+}
+
+/** Undoes "k1ll", "k i l l" and "killll". A censored letter becomes x, as in the variant "kxll". */
+function restoreLetters(text: string): string {
+  return text
+    .replace(/\.{2,}/g, ' ')
+    .replace(SYMBOL_IN_WORD, replaceSymbols)
+    .replace(CENSORED_LETTER, '$1x')
+    .replace(SPELLED_OUT_WORD, (match) => match.replace(/[. -]/g, ''))
+    .replace(REPEATED_LETTER, (_, letter: string) =>
+      'lf'.includes(letter) ? letter + letter : letter,
+    )
+}
+
+/** Returns phrase text in the one spelling that the crisis patterns use, without intensifiers. */
+export function standardizeSpelling(text: string): string {
+  const knownSpellings = (spellings ??= buildSpellings())
+  const tokens = splitPhraseTokens(restoreLetters(normalizeText(text)))
+  return PHRASE_REWRITES.reduce(
+    (phraseText, [expression, replacement]) => phraseText.replace(expression, replacement),
+    joinPhraseTokens(tokens.map((token) => knownSpellings.get(token) ?? token)),
+  )
+}
