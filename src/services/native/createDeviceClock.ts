@@ -4,7 +4,7 @@ import { AppState } from 'react-native'
 import type { DeviceClock } from '../Services'
 
 // Hermes caches the zone until the process ends, so `Intl` would miss a journey.
-function readTimeZone(): string {
+export function readTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC'
 }
 

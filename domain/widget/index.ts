@@ -1,0 +1,3 @@
+export * from './selectWidgetContent'
+export * from './widgetTap'
+export type * from './WidgetTimeline'

@@ -1,0 +1,1 @@
+export { androidWidgetStorage, registerAndroidWidget } from './registerAndroidWidget'
