@@ -29,6 +29,13 @@ function isCallableRefusal(message: ConsoleMessage): boolean {
   )
 }
 
+async function preparePage(page: Page): Promise<Page> {
+  // A development bundle opens these sockets to Metro, which is not running. They stay idle.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {})
+  await emulateScreen(page, STANDARD_SCREEN)
+  return page
+}
+
 /** Playwright's `test` on a phone screen. A console error or an uncaught exception fails it. */
 export const test = base.extend<Fixtures>({
   errorLog: async ({ context }, use) => {
@@ -57,18 +64,13 @@ export const test = base.extend<Fixtures>({
 
   // Depending on `errorLog` starts the recording before the page loads.
   page: async ({ page, errorLog: _errorLog }, use) => {
-    await emulateScreen(page, STANDARD_SCREEN)
-    await use(page)
+    await use(await preparePage(page))
   },
 
   openSecondDevice: async ({ browser, errorLog }, use) => {
     const context = await browser.newContext()
     errorLog.watch(context)
-    await use(async () => {
-      const page = await context.newPage()
-      await emulateScreen(page, STANDARD_SCREEN)
-      return page
-    })
+    await use(async () => preparePage(await context.newPage()))
     await context.close()
   },
 })
