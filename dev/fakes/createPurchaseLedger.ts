@@ -23,7 +23,7 @@ export interface PurchaseLedger {
 }
 
 export function createPurchaseLedger(
-  storage: KeyValueStorage = createMemoryKeyValueStorage(),
+  storage: Pick<KeyValueStorage, 'getItem' | 'setItem'> = createMemoryKeyValueStorage(),
 ): PurchaseLedger {
   async function readValue<Value>(key: string): Promise<Value | null> {
     return JSON.parse((await storage.getItem(key)) ?? 'null')

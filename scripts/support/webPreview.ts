@@ -23,16 +23,7 @@ const CONTENT_TYPES: Record<string, string> = {
 export function exportWebPreview(): Promise<void> {
   return runCommand(
     'expo',
-    [
-      'export',
-      '--dev',
-      '--no-minify',
-      '--platform',
-      'web',
-      '--output-dir',
-      EXPORT_DIRECTORY,
-      'dev',
-    ],
+    ['export', '--dev', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, 'dev'],
     devAppEnvironment,
   )
 }
