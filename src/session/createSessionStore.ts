@@ -22,6 +22,8 @@ export interface SessionStore {
   start(userId: string, options?: { isNewAccount: boolean }): Promise<void>
   /** Signs out, and removes the account's database, reminders and widget from the device. */
   end(): Promise<void>
+  /** Stops syncing and closes the database, which keeps its data. */
+  close(): Promise<void>
 }
 
 export function createSessionStore(services: Services): SessionStore {
@@ -72,6 +74,12 @@ export function createSessionStore(services: Services): SessionStore {
       } finally {
         await activate(session, isNewAccount)
       }
+    },
+
+    async close() {
+      const session = findSession()
+      state.setState({ status: 'loading' }, true)
+      if (session) await closeSession(session)
     },
 
     async end() {

@@ -1,0 +1,2 @@
+export * from './ui/SignInSheet'
+export * from './ui/AccountProblemSheet'

@@ -1,0 +1,2 @@
+export * from './themePreference'
+export * from './useThemeName'

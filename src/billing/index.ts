@@ -1,0 +1,3 @@
+export * from './ui/PaywallScreen'
+export * from './ui/EntitlementRefresher'
+export * from './ui/FullAccessNotice'

@@ -1,0 +1,3 @@
+export * from './OfflineNotice'
+export * from './useErrorToast'
+export * from './useRejectionToast'

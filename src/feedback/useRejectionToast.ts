@@ -1,0 +1,13 @@
+import { useEffect } from 'react'
+import { AppError } from '@domain/errors'
+import { getErrorMessage } from '@/intl'
+import { useSyncStatus } from '@/session'
+import { showToast } from '@/ui'
+
+/** Tells the user when the server refuses a change that the device had accepted. */
+export function useRejectionToast(): void {
+  const rejection = useSyncStatus((status) => status.rejection)
+  useEffect(() => {
+    if (rejection) showToast({ message: getErrorMessage(new AppError(rejection.code)) })
+  }, [rejection])
+}

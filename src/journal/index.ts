@@ -1,0 +1,3 @@
+export * from './ui/JournalScreen'
+export * from './ui/JournalSearchScreen'
+export * from './ui/ExportJournalButton'

@@ -1,0 +1,5 @@
+export * from './operations/deleteNote'
+export * from './operations/getNoteReply'
+export * from './operations/saveNote'
+export * from './operations/useDraft'
+export * from './ui/NoteEditorScreen'

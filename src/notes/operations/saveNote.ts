@@ -1,0 +1,9 @@
+import type { NoteTarget } from '@domain/notes'
+import { getNewNoteDraftKey } from '@/data'
+import { dispatch, type Session } from '@/session'
+
+export function saveNote(session: Session, target: NoteTarget, text: string): Promise<void> {
+  return dispatch(session, ({ date }) => [{ type: 'saveNote', payload: { target, text, date } }], {
+    draftKey: getNewNoteDraftKey(target),
+  })
+}

@@ -1,0 +1,3 @@
+export * from './ui/ManifestScreen'
+export * from './ui/PracticeScreen'
+export * from './ui/KeepPracticeToggle'

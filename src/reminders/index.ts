@@ -1,0 +1,3 @@
+export * from './ui/ReminderSettings'
+export * from './ui/ReminderScheduler'
+export * from './ui/ReminderOfferSheet'

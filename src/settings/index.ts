@@ -1,0 +1,2 @@
+export * from './ui/SettingsScreen'
+export * from './ui/LicencesScreen'

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import type { RouteProps } from '@/routes'
+
+export function LicencesScreen(_props: RouteProps<'Licences'>): ReactNode {
+  return null
+}

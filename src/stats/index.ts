@@ -1,0 +1,2 @@
+export * from './ui/StatsScreen'
+export * from './ui/RingHistoryScreen'

@@ -1,0 +1,3 @@
+export * from './ui/TodayScreen'
+export * from './ui/TaskScreen'
+export * from './ui/SealDayScreen'
