@@ -4,8 +4,8 @@ import { createAccelerometerTilt } from '@/services/native/createAccelerometerTi
 import { createDeviceLinks } from '@/services/native/createDeviceLinks'
 import { createFileSharing } from '@/services/native/createFileSharing'
 import { createOpSqliteStorage } from '@/services/native/createOpSqliteStorage'
+import { createWidgetStorage } from '@/services/native/createWidgetStorage'
 import { NativeTimePicker } from '@/services/native/NativeTimePicker'
-import { createFakeWidgetStorage } from '../fakes/createFakeWidgetStorage'
 import { LOOPBACK_HOST } from '../ports'
 import type { PlatformServices } from './PlatformServices'
 
@@ -17,7 +17,7 @@ export function createPhoneServices(): PlatformServices {
       sqlStorage: createOpSqliteStorage(),
       tilt: createAccelerometerTilt(),
       TimePicker: NativeTimePicker,
-      widgetStorage: createFakeWidgetStorage(),
+      widgetStorage: createWidgetStorage(),
     },
     // The emulators run on the machine that serves the bundle.
     emulatorHost: Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST,
