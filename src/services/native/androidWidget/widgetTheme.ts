@@ -5,7 +5,7 @@ export type ThemeName = 'light' | 'dark'
 
 export const PADDING = 16
 
-// A font family is the name of a file that plugins/widgetFonts.js lists.
+// A font family is the name of a file in `WIDGET_FONTS` of app.config.ts.
 export const TEXT_STYLES = {
   titleMd: { fontFamily: 'Fraunces_500Medium', fontSize: 20 },
   titleSm: { fontFamily: 'Fraunces_500Medium', fontSize: 17 },
