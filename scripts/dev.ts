@@ -1,5 +1,5 @@
 import path from 'node:path'
-import { LOOPBACK_HOST, ports } from '../dev/ports'
+import { ports } from '../dev/ports'
 import { startEmulators } from './support/emulators'
 import { devAppEnvironment, ROOT_DIRECTORY } from './support/environment'
 import { watchDevFunctions } from './support/functionsBundle'
@@ -23,8 +23,17 @@ void runScript(async (expoParameters) => {
 
   const metro = startProcess(
     'expo',
-    ['start', 'dev', '--dev-client', '--port', String(ports.metro), ...expoParameters],
-    { env: { ...devAppEnvironment, REACT_NATIVE_PACKAGER_HOSTNAME: LOOPBACK_HOST } },
+    [
+      'start',
+      'dev',
+      '--dev-client',
+      '--localhost',
+      '--port',
+      String(ports.metro),
+      ...expoParameters,
+    ],
+    // Binds `localhost` to 127.0.0.1, the address that `adb reverse` forwards to.
+    { env: { ...devAppEnvironment, NODE_OPTIONS: '--dns-result-order=ipv4first' } },
   )
   // In a terminal Metro reads Ctrl-C as a key press and exits, which ends this script too.
   const exitCode = await Promise.race([metro.exit, emulators.exit])
