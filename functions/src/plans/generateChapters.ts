@@ -1,7 +1,7 @@
 import { Semaphore } from 'async-mutex'
 import type { Book } from '@domain/books'
-import { AppError } from '@domain/errors'
 import { type ContentGenerator, type ReaderProfile, toBookReference } from '../model'
+import { createAbortableGenerator } from './createAbortableGenerator'
 import { type GeneratedChapter, generateChapter } from './generateChapter'
 import { getOutline } from './getOutline'
 
@@ -25,27 +25,16 @@ export interface PlanGenerationOptions {
   onProgress?: (progress: PlanProgress) => Promise<void>
 }
 
-function withAbortSignal(generator: ContentGenerator, abortSignal: AbortSignal): ContentGenerator {
-  return {
-    async generate(request) {
-      if (abortSignal.aborted) throw new AppError('generation-failed', 'Generation timed out')
-      return generator.generate({ ...request, abortSignal })
-    },
-  }
-}
-
 /** Generates every chapter of `book` in parallel, or rejects and aborts the remaining requests. */
 export async function generateChapters(
   options: PlanGenerationOptions,
 ): Promise<GeneratedChapter[]> {
   const { concurrency, book, reader, onProgress } = options
-  const abortController = new AbortController()
-  const timeoutId = setTimeout(() => abortController.abort(), PLAN_TIMEOUT_MS)
-  const generator = withAbortSignal(options.generator, abortController.signal)
+  const generator = createAbortableGenerator(options.generator)
+  const timeoutId = setTimeout(() => generator.abort(), PLAN_TIMEOUT_MS)
   const semaphore = new Semaphore(concurrency)
   let generatedChapterCount = 0
   let outageCount = 0
-  let hasEnded = false
 
   try {
     const outline = await getOutline(generator, book, reader)
@@ -62,13 +51,12 @@ export async function generateChapters(
           if (outageCount > chapterCount * MAX_OUTAGE_RATIO) throw result.outageError
         }
         generatedChapterCount += 1
-        if (!hasEnded) await onProgress?.({ chapterCount, generatedChapterCount })
+        if (!generator.isAborted()) await onProgress?.({ chapterCount, generatedChapterCount })
         return result
       }),
     )
   } finally {
-    hasEnded = true
     clearTimeout(timeoutId)
-    abortController.abort()
+    generator.abort()
   }
 }

@@ -5,6 +5,7 @@ import { storePlanContent } from '@domain/plans'
 import type { PlanFailureCode } from '@domain/records'
 import type { HandlerContext } from '../callables/Handler'
 import { cancelOnFailure, commitReserved } from '../reservations'
+import { readRecords } from '../store'
 import { createProgressWriter } from './createProgressWriter'
 import { generateChapters } from './generateChapters'
 import { isCountedFailure } from './generationRules'
@@ -47,17 +48,22 @@ export async function generatePlan(
   const generation = await startPlan(context, request)
   if (!generation) return { planId }
 
-  const { reservation } = generation
-  await cancelOnFailure(
-    context,
-    reservation,
-    () => completePlan(context, generation),
-    async (error, records, ledger) => {
-      if (isCountedFailure(error)) await ledger.useAllowance(reservation, context.clock.now())
-      const plan = await records.get('plan', planId)
-      const failureCode = getFailureCode(error)
-      records.put({ ...plan, status: 'failed', failureCode, generatedChapterCount: 0 })
-    },
-  )
+  try {
+    await cancelOnFailure(
+      context,
+      generation.reservation,
+      () => completePlan(context, generation),
+      async (error, records, ledger) => {
+        if (isCountedFailure(error)) await ledger.useAllowance(generation.reservation, context.clock.now())
+        const plan = await records.get('plan', planId)
+        const failureCode = getFailureCode(error)
+        records.put({ ...plan, status: 'failed', failureCode, generatedChapterCount: 0 })
+      },
+    )
+  } catch (error) {
+    // A later call may have replaced this one and finished the plan.
+    const plan = await readRecords(context.store, context.userId).find('plan', planId)
+    if (plan?.status !== 'ready') throw error
+  }
   return { planId }
 }
