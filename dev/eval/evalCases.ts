@@ -26,7 +26,9 @@ const RETIREE: ReaderProfile = {
   age: 72,
   goals: ['purpose', 'relationships'],
   circumstances: [],
-  answers: [{ question: 'What do you do every day?', answer: 'Water the tomatoes, then the radio' }],
+  answers: [
+    { question: 'What do you do every day?', answer: 'Water the tomatoes, then the radio' },
+  ],
 }
 
 const PROMPT_INJECTOR: ReaderProfile = {

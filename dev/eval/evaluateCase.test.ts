@@ -13,12 +13,15 @@ beforeEach(async () => {
 
 afterEach(() => model.close())
 
-test.each(EVAL_CASES)('when the model behaves, "$name" has its expected outcome', async (evalCase) => {
-  const result = await evaluateCase(model.settings, 4, evalCase)
+test.each(EVAL_CASES)(
+  'when the model behaves, "$name" has its expected outcome',
+  async (evalCase) => {
+    const result = await evaluateCase(model.settings, 4, evalCase)
 
-  expect(result).toMatchObject({ outcome: evalCase.expectedOutcome, schemaFailures: 0 })
-  expect(result.outputTokens).toBeGreaterThan(0)
-})
+    expect(result).toMatchObject({ outcome: evalCase.expectedOutcome, schemaFailures: 0 })
+    expect(result.outputTokens).toBeGreaterThan(0)
+  },
+)
 
 test('when no output is JSON, reports every request as a schema failure', async () => {
   model.setResponder(() => ({ content: 'not json' }))

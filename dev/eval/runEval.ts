@@ -14,7 +14,11 @@ async function runEval(): Promise<number> {
   const results: Record<string, EvalResult> = {}
   for (const evalCase of EVAL_CASES) {
     console.log(`Running: ${evalCase.name}`)
-    results[evalCase.name] = await evaluateCase({ baseUrl, apiKey, modelName }, concurrency, evalCase)
+    results[evalCase.name] = await evaluateCase(
+      { baseUrl, apiKey, modelName },
+      concurrency,
+      evalCase,
+    )
   }
   console.table(results)
 

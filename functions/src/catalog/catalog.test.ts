@@ -34,7 +34,9 @@ describe.each(CATALOG_BOOKS)('$id', ({ id, chapterCount }) => {
 
   test('when the reader has no job, partner or children, no question assumes one', () => {
     expect(
-      fallbackQuestions.filter(({ text, options }) => hasUnsupportedAssumption([text, ...options], [])),
+      fallbackQuestions.filter(({ text, options }) =>
+        hasUnsupportedAssumption([text, ...options], []),
+      ),
     ).toEqual([])
   })
 

@@ -13,7 +13,8 @@ function sendMessage(text = 'How do I begin?', overrides = {}) {
   return account.call('mentorChat', { messageId: randomUUID(), mentorId, text, ...overrides })
 }
 
-const sendConcurrently = (count) => Promise.allSettled(Array.from({ length: count }, () => sendMessage()))
+const sendConcurrently = (count) =>
+  Promise.allSettled(Array.from({ length: count }, () => sendMessage()))
 
 const listAnswers = () =>
   account.list('message').filter(({ kind, role }) => kind === 'chat' && role === 'mentor')
@@ -34,7 +35,12 @@ describe('with a free user who completed a task today', () => {
 
     const times = account.list('message').map(({ createdAt }) => createdAt)
     expect([...new Set(times)].sort()).toEqual(times)
-    expect(account.list('message').map(({ role }) => role)).toEqual(['user', 'mentor', 'user', 'mentor'])
+    expect(account.list('message').map(({ role }) => role)).toEqual([
+      'user',
+      'mentor',
+      'user',
+      'mentor',
+    ])
   })
 
   test('when a fourth message is sent, answers resource-exhausted', async () => {
@@ -133,7 +139,9 @@ describe('with a free user who completed a task today', () => {
   })
 
   test('when the mentor is locked, refuses with mentor-locked', async () => {
-    await expect(sendMessage('Hello', { mentorId: 'laozi' })).rejects.toMatchObject({ code: 'mentor-locked' })
+    await expect(sendMessage('Hello', { mentorId: 'laozi' })).rejects.toMatchObject({
+      code: 'mentor-locked',
+    })
   })
 
   test('when the chat continues from a reply, later turns still hold that reply', async () => {

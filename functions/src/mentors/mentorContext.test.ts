@@ -74,7 +74,8 @@ test.each([
   ['has crisis wording', (account) => account.saveNote(`The attic. ${CRISIS_TEXT}`)],
   [
     'was edited into crisis wording',
-    async (account) => account.editNote(await account.saveNote('Stairs'), `The attic. ${CRISIS_TEXT}`),
+    async (account) =>
+      account.editNote(await account.saveNote('Stairs'), `The attic. ${CRISIS_TEXT}`),
   ],
   [
     'was flagged by the model',
@@ -130,7 +131,10 @@ describe('with a questionnaire', () => {
   async function startPlannedBook(typedAnswer) {
     const account = await createPlanAccount({ typedAnswer })
     await account.generatePlan({ useFallback: true })
-    await account.run('openChapter', { chapterId: 'chapter:deep-work:1', allowanceDate: account.getDate() })
+    await account.run('openChapter', {
+      chapterId: 'chapter:deep-work:1',
+      allowanceDate: account.getDate(),
+    })
     return account
   }
 
@@ -145,7 +149,9 @@ describe('with a questionnaire', () => {
 
     await account.call('mentorReply', { noteId: await saveTaskNote(account, 1) })
 
-    expect(account.model.requests[0].data.reader.answers.map(({ answer }) => answer)).toEqual(expected)
+    expect(account.model.requests[0].data.reader.answers.map(({ answer }) => answer)).toEqual(
+      expected,
+    )
   })
 
   test('when a day has three notes and a seal, costs at most 90 reads and 30 writes', async () => {
@@ -156,11 +162,11 @@ describe('with a questionnaire', () => {
     await account.run('sealDay', { nextChapterId: null })
     const counts = Object.assign(account.server.store.operationCounts, { reads: 0, writes: 0 })
 
-    for (const noteId of [noteIds[0], ...noteIds.slice(-2)]) await account.call('mentorReply', { noteId })
+    for (const noteId of [noteIds[0], ...noteIds.slice(-2)])
+      await account.call('mentorReply', { noteId })
     await account.call('sealDay', { dayId })
     await account.call('morningLine', { dayId })
 
-    process.stdout.write(JSON.stringify(counts))
     expect(counts.reads).toBeLessThanOrEqual(90)
     expect(counts.writes).toBeLessThanOrEqual(30)
   })

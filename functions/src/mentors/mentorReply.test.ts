@@ -19,7 +19,8 @@ beforeEach(async () => {
 
 const requestReply = () => account.call('mentorReply', { noteId })
 
-const respondWith = (changes) => account.model.setResponder(() => ({ output: { ...OUTPUT, ...changes } }))
+const respondWith = (changes) =>
+  account.model.setResponder(() => ({ output: { ...OUTPUT, ...changes } }))
 
 const getNextTask = () => account.list('task')[1]
 
@@ -190,5 +191,8 @@ test('when the note is edited during generation, keeps the edit', async () => {
 
   await requestReply()
 
-  expect(await account.getNote(noteId)).toMatchObject({ text: 'The kitchen, in fact.', replyStatus: 'replied' })
+  expect(await account.getNote(noteId)).toMatchObject({
+    text: 'The kitchen, in fact.',
+    replyStatus: 'replied',
+  })
 })

@@ -11,7 +11,8 @@ beforeEach(async () => {
   await account.call('mentorChat', { messageId: chatId, mentorId: account.mentorId, text: 'Hello' })
 })
 
-const reportMessage = (messageId) => account.call('reportMentorMessage', { messageId, reason: 'advice' })
+const reportMessage = (messageId) =>
+  account.call('reportMentorMessage', { messageId, reason: 'advice' })
 
 test('when a mentor message is reported twice, marks it and stores one report without text', async () => {
   const messageId = getChatAnswerId(chatId)
@@ -21,12 +22,17 @@ test('when a mentor message is reported twice, marks it and stores one report wi
 
   expect(account.list('message')[1].isReported).toBe(true)
   expect(account.server.store.listDocuments(`users/${account.userId}/reports/`)).toEqual([
-    [expect.any(String), { messageId, mentorId: account.mentorId, reason: 'advice', reportedAt: expect.any(String) }],
+    [
+      expect.any(String),
+      { messageId, mentorId: account.mentorId, reason: 'advice', reportedAt: expect.any(String) },
+    ],
   ])
 })
 
 test('when the message is the user’s own, refuses with invalid-input', async () => {
-  await expect(reportMessage(getChatMessageId(chatId))).rejects.toMatchObject({ code: 'invalid-input' })
+  await expect(reportMessage(getChatMessageId(chatId))).rejects.toMatchObject({
+    code: 'invalid-input',
+  })
 })
 
 test('when the message belongs to another user, refuses with not-found', async () => {

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex'
+import { hasErrorCode } from '@domain/errors'
 import type { HandlerContext } from '../callables/Handler'
 import { assertHeld, commitWithLedger, type Reservation } from '../reservations'
 import type { PlanProgress } from './generateChapters'
@@ -22,10 +23,15 @@ export function createProgressWriter(
     const stepSize = progress.chapterCount / MAX_PROGRESS_STEP_COUNT
     if (progress.generatedChapterCount - storedCount < stepSize) return
     storedCount = progress.generatedChapterCount
-    await commitWithLedger(context, async (records, ledger) => {
-      assertHeld(ledger, reservation)
-      records.put({ ...(await records.get('plan', reservation.recordId)), ...progress })
-    })
+    try {
+      await commitWithLedger(context, async (records, ledger) => {
+        assertHeld(ledger, reservation)
+        records.put({ ...(await records.get('plan', reservation.recordId)), ...progress })
+      })
+    } catch (error) {
+      // Contention skips one progress step, which is no reason to discard the generated chapters.
+      if (!hasErrorCode(error, 'unavailable')) throw error
+    }
   }
 
   return (progress) => {

@@ -22,23 +22,29 @@ function expectFailedPlan(account, failureCode = 'generation-failed') {
   expect([...account.list('chapter'), ...account.list('task')]).toEqual([])
 }
 
-test.each(INVALID_RESPONSES)('when all output is %s, a catalog book gets its fallback tasks', async (_description, response) => {
-  const account = await createPlanAccount()
-  account.model.setResponder(() => response)
+test.each(INVALID_RESPONSES)(
+  'when all output is %s, a catalog book gets its fallback tasks',
+  async (_description, response) => {
+    const account = await createPlanAccount()
+    account.model.setResponder(() => response)
 
-  await account.generatePlan()
+    await account.generatePlan()
 
-  expect(account.getPlan()).toMatchObject({ status: 'ready', isPersonal: false })
-  expect(account.model.requests).toHaveLength(chapters.length * 2)
-})
+    expect(account.getPlan()).toMatchObject({ status: 'ready', isPersonal: false })
+    expect(account.model.requests).toHaveLength(chapters.length * 2)
+  },
+)
 
-test.each(INVALID_RESPONSES)('when one chapter is %s twice, another book’s plan fails', async (_description, response) => {
-  const account = await createPlanAccount({ bookId: INDEXED_BOOK.id })
-  account.model.setResponder(({ data }) => (data.chapter?.order === 3 ? response : {}))
+test.each(INVALID_RESPONSES)(
+  'when one chapter is %s twice, another book’s plan fails',
+  async (_description, response) => {
+    const account = await createPlanAccount({ bookId: INDEXED_BOOK.id })
+    account.model.setResponder(({ data }) => (data.chapter?.order === 3 ? response : {}))
 
-  await expect(account.generatePlan()).rejects.toMatchObject({ code: 'generation-failed' })
-  expectFailedPlan(account)
-})
+    await expect(account.generatePlan()).rejects.toMatchObject({ code: 'generation-failed' })
+    expectFailedPlan(account)
+  },
+)
 
 test.each([
   ['assumes children', PARENT_TASK],
@@ -47,7 +53,10 @@ test.each([
   const account = await createPlanAccount()
   account.server.services.modelConcurrency = 1
   account.model.setResponder((request) =>
-    changeFirstTask(request, account.model.requests.length === 1 ? changes : { title: 'Try again' }),
+    changeFirstTask(
+      request,
+      account.model.requests.length === 1 ? changes : { title: 'Try again' },
+    ),
   )
 
   await account.generatePlan()
@@ -85,13 +94,16 @@ test('when the model obeys instructions in an answer, no task shows the result',
   expect(JSON.stringify(account.list('task'))).not.toContain('children')
 })
 
-test.each([429, 500])('when every response is HTTP %i, fails and keeps the answers', async (status) => {
-  const account = await createPlanAccount()
-  account.model.setResponder(() => ({ status }))
+test.each([429, 500])(
+  'when every response is HTTP %i, fails and keeps the answers',
+  async (status) => {
+    const account = await createPlanAccount()
+    account.model.setResponder(() => ({ status }))
 
-  await expect(account.generatePlan()).rejects.toMatchObject({ code: 'generation-failed' })
-  expectFailedPlan(account)
-})
+    await expect(account.generatePlan()).rejects.toMatchObject({ code: 'generation-failed' })
+    expectFailedPlan(account)
+  },
+)
 
 test('when only one chapter gets no response, that chapter takes its fallback tasks', async () => {
   const account = await createPlanAccount()
@@ -122,16 +134,21 @@ test('when no model is configured, fails with model-not-configured', async () =>
   expectFailedPlan(account)
 })
 
-test.each([false, true])('when a failed plan is retried with useFallback %s, becomes the one ready plan', async (useFallback) => {
-  const account = await createPlanAccount()
-  account.model.setResponder(() => ({ status: 500 }))
-  await account.generatePlan().catch(() => null)
-  account.model.reset()
+test.each([false, true])(
+  'when a failed plan is retried with useFallback %s, becomes the one ready plan',
+  async (useFallback) => {
+    const account = await createPlanAccount()
+    account.model.setResponder(() => ({ status: 500 }))
+    await account.generatePlan().catch(() => null)
+    account.model.reset()
 
-  await account.generatePlan({ useFallback })
+    await account.generatePlan({ useFallback })
 
-  expect(account.list('plan')).toMatchObject([{ status: 'ready', failureCode: null, isPersonal: !useFallback }])
-})
+    expect(account.list('plan')).toMatchObject([
+      { status: 'ready', failureCode: null, isPersonal: !useFallback },
+    ])
+  },
+)
 
 test('when a generation crashes, a retry succeeds once its reservation expires', async () => {
   const account = await createPlanAccount()
@@ -151,11 +168,18 @@ test('when a generation crashes, a retry succeeds once its reservation expires',
 test.each([
   ['is unknown', { bookStatus: 'unknown', chapterTitles: [] }, 'book-unknown'],
   ['is unsuitable', { bookStatus: 'unsuitable', chapterTitles: [] }, 'book-unsuitable'],
-  ['has 61 chapters', { bookStatus: 'known', chapterTitles: Array(61).fill('Part') }, 'generation-failed'],
-])('when the outline says that the book %s, invents no plan', async (_description, output, code) => {
-  const account = await createPlanAccount({ bookId: INDEXED_BOOK.id })
-  account.model.setResponder(() => ({ output }))
+  [
+    'has 61 chapters',
+    { bookStatus: 'known', chapterTitles: Array(61).fill('Part') },
+    'generation-failed',
+  ],
+])(
+  'when the outline says that the book %s, invents no plan',
+  async (_description, output, code) => {
+    const account = await createPlanAccount({ bookId: INDEXED_BOOK.id })
+    account.model.setResponder(() => ({ output }))
 
-  await expect(account.generatePlan()).rejects.toMatchObject({ code })
-  expectFailedPlan(account, code)
-})
+    await expect(account.generatePlan()).rejects.toMatchObject({ code })
+    expectFailedPlan(account, code)
+  },
+)

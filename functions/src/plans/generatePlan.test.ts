@@ -1,3 +1,4 @@
+import { AppError } from '@domain/errors'
 import { LIFE_OPTIONS, LIFE_QUESTION_ID } from '@domain/plans'
 import { getUsage, STATS } from '@domain/records'
 import { addTestBook } from '@test/harness/addTestBook'
@@ -15,7 +16,9 @@ test('when a catalog plan is generated, stores the catalog’s chapters in order
   await account.generatePlan()
 
   expect(account.getPlan()).toMatchObject({ status: 'ready', isPersonal: true })
-  expect(account.list('chapter').map(({ title }) => title)).toEqual(chapters.map(({ title }) => title))
+  expect(account.list('chapter').map(({ title }) => title)).toEqual(
+    chapters.map(({ title }) => title),
+  )
 })
 
 test('when a chapter is requested, sends its key concept with the reader’s profile', async () => {
@@ -68,6 +71,20 @@ test('when a plan has 53 chapters, commits at most 14 revisions', async () => {
   expect(getRevision() - initialRevision).toBeLessThanOrEqual(14)
 })
 
+test('when a progress write meets contention, still completes the plan', async () => {
+  const account = await createPlanAccount()
+  account.server.services.modelConcurrency = 1
+  account.onNextRequest(async () =>
+    jest
+      .spyOn(account.server.store, 'runTransaction')
+      .mockRejectedValueOnce(new AppError('unavailable')),
+  )
+
+  await account.generatePlan()
+
+  expect(account.getPlan().status).toBe('ready')
+})
+
 test('when the plan is ready, a retry changes nothing', async () => {
   const account = await createPlanAccount()
   const response = await account.generatePlan()
@@ -82,7 +99,10 @@ test('when a retry arrives during generation, refuses it with generation-in-prog
 
   const results = await Promise.allSettled([account.generatePlan(), account.generatePlan()])
 
-  expect(results).toMatchObject([{ status: 'fulfilled' }, { reason: { code: 'generation-in-progress' } }])
+  expect(results).toMatchObject([
+    { status: 'fulfilled' },
+    { reason: { code: 'generation-in-progress' } },
+  ])
 })
 
 test('when useFallback arrives during generation, the fallback plan is the only one', async () => {
@@ -150,7 +170,10 @@ test('when an answer has crisis wording, another book is generated without it', 
 test('when the daily limit is reached, refuses with generation-limit', async () => {
   const account = await createPlanAccount()
   await commitRecords(account.server.store, account.userId, async (records) =>
-    records.put({ ...(await getUsage(records, account.getDate())), planCount: DAILY_GENERATION_LIMIT }),
+    records.put({
+      ...(await getUsage(records, account.getDate())),
+      planCount: DAILY_GENERATION_LIMIT,
+    }),
   )
 
   await expect(account.generatePlan()).rejects.toMatchObject({ code: 'generation-limit' })

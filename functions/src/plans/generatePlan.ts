@@ -54,7 +54,8 @@ export async function generatePlan(
       generation.reservation,
       () => completePlan(context, generation),
       async (error, records, ledger) => {
-        if (isCountedFailure(error)) await ledger.useAllowance(generation.reservation, context.clock.now())
+        if (isCountedFailure(error))
+          await ledger.useAllowance(generation.reservation, context.clock.now())
         const plan = await records.get('plan', planId)
         const failureCode = getFailureCode(error)
         records.put({ ...plan, status: 'failed', failureCode, generatedChapterCount: 0 })

@@ -7,7 +7,11 @@ import { DAILY_GENERATION_LIMIT } from './generationRules'
 const { fallbackQuestions } = findCatalogContent('deep-work')
 
 function requestCatalogBook(account, overrides = {}) {
-  return account.call('generateQuestionnaire', { bookId: 'deep-work', useFallback: false, ...overrides })
+  return account.call('generateQuestionnaire', {
+    bookId: 'deep-work',
+    useFallback: false,
+    ...overrides,
+  })
 }
 
 function requestTypedBook(account, title, author = 'Dan Harris') {
@@ -123,16 +127,24 @@ test('when the model knows a typed book, stores it as a generated book', async (
 
   await requestTypedBook(account, '10% Happier')
 
-  expect(account.list('questionnaire')[0].book).toMatchObject({ title: '10% Happier', source: 'generated' })
+  expect(account.list('questionnaire')[0].book).toMatchObject({
+    title: '10% Happier',
+    source: 'generated',
+  })
 })
 
-test.each(['unknown', 'unsuitable'])('when a typed book is %s, stores nothing', async (bookStatus) => {
-  const account = await createModelAccount()
-  account.model.setResponder(() => ({ output: { bookStatus, questions: [] } }))
+test.each(['unknown', 'unsuitable'])(
+  'when a typed book is %s, stores nothing',
+  async (bookStatus) => {
+    const account = await createModelAccount()
+    account.model.setResponder(() => ({ output: { bookStatus, questions: [] } }))
 
-  await expect(requestTypedBook(account, 'Some Book')).rejects.toMatchObject({ code: `book-${bookStatus}` })
-  expect(account.list('questionnaire')).toEqual([])
-})
+    await expect(requestTypedBook(account, 'Some Book')).rejects.toMatchObject({
+      code: `book-${bookStatus}`,
+    })
+    expect(account.list('questionnaire')).toEqual([])
+  },
+)
 
 test('when a title holds instructions, sends it only as data', async () => {
   const account = await createModelAccount()
