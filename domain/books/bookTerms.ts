@@ -38,6 +38,7 @@ export function splitBookWords(text: string): string[] {
     .replace(/(\d),(?=\d{3})/g, '$1')
     .replace(/(\d)(?!(?:st|nd|rd|th)\b)(?=[a-z])/gi, '$1 ')
     .replace(/([a-z])(?=\d)/gi, '$1 ')
+    .replace(/\bcan ?not\b/gi, 'cant')
     .replaceAll('&', ' and ')
     .replaceAll('%', ' percent ')
     .replaceAll('*', '')

@@ -18,6 +18,8 @@ export interface SearchIndex {
   entries: SearchEntry[]
 }
 
+export const MIN_PARTIAL_WORD_LENGTH = 6
+
 const MIN_INITIALISM_LENGTH = 3
 
 function createEntry(title: string, author: string, catalogBook: CatalogBook | null): SearchEntry {
@@ -28,6 +30,12 @@ function createEntry(title: string, author: string, catalogBook: CatalogBook | n
 /** "a b c" gives abc and bc, so that a prefix search finds any run of words however it is spaced. */
 function joinSuffixes(terms: string[]): string[] {
   return terms.slice(0, -1).map((_, index) => terms.slice(index).join(''))
+}
+
+/** MiniSearch allows typos or a prefix in a term but not both, so prefixes are indexed as words. */
+function getPartialWords(term: string): string[] {
+  const prefixes = Array.from(term, (_, length) => term.slice(0, length))
+  return prefixes.slice(MIN_PARTIAL_WORD_LENGTH)
 }
 
 /** Each field is a space-separated list of terms. */
@@ -47,6 +55,9 @@ function createDocument(entry: SearchEntry, id: number): Record<string, string |
     author: authorTerms.join(' '),
     subtitle: getBookTerms(catalogBook?.subtitle ?? '').join(' '),
     joined: joinedTerms.join(' '),
+    partialWords: catalogBook
+      ? [...titleTerms, ...authorTerms].flatMap(getPartialWords).join(' ')
+      : '',
     initialism: hasInitialism ? titleTerms.map((term) => term[0]).join('') : '',
   }
 }
@@ -57,7 +68,7 @@ function buildSearchIndex(): SearchIndex {
     ...bookIndex.map(({ title, author }) => createEntry(title, author, null)),
   ]
   const miniSearch = new MiniSearch({
-    fields: ['title', 'author', 'subtitle', 'joined', 'initialism'],
+    fields: ['title', 'author', 'subtitle', 'joined', 'partialWords', 'initialism'],
     tokenize: (text) => text.split(' '),
   })
   miniSearch.addAll(entries.map(createDocument))

@@ -2,8 +2,12 @@ import { createPhraseMatcher } from '../text'
 import { DANGER_PATTERNS } from './patterns/dangerPatterns'
 import { HARMLESS_PATTERNS } from './patterns/harmlessPatterns'
 import { SELF_HARM_PATTERNS } from './patterns/selfHarmPatterns'
+import { SIGNAL_PAIRS } from './patterns/signalPairs'
 import { SUICIDE_PATTERNS } from './patterns/suicidePatterns'
 import { standardizeSpelling } from './standardizeSpelling'
+
+/** In characters: about twelve words on either side of a signal. */
+const CONTEXT_RADIUS = 64
 
 const harmlessMatcher = createPhraseMatcher(Object.values(HARMLESS_PATTERNS).flat())
 
@@ -11,11 +15,25 @@ const crisisMatchers = [SUICIDE_PATTERNS, SELF_HARM_PATTERNS, DANGER_PATTERNS]
   .flatMap((groups) => Object.values(groups))
   .map(createPhraseMatcher)
 
+const pairMatchers = Object.values(SIGNAL_PAIRS).map((pair) => ({
+  signal: createPhraseMatcher(pair.signal),
+  context: createPhraseMatcher(pair.context),
+  exception: createPhraseMatcher(pair.exception),
+}))
+
+function hasSignalPair(phraseText: string): boolean {
+  return pairMatchers.some(({ signal, context, exception }) =>
+    signal
+      .getExcerpts(phraseText, CONTEXT_RADIUS)
+      .some((excerpt) => context.hasMatch(excerpt) && !exception.hasMatch(excerpt)),
+  )
+}
+
 /**
  * Whether English `text` suggests suicide, self-harm or danger from another person. It matches
  * wording and is no clinical assessment: docs/detectors.md gives its error rates and limits.
  */
 export function detectCrisisLanguage(text: string): boolean {
   const phraseText = harmlessMatcher.maskMatches(standardizeSpelling(text))
-  return crisisMatchers.some((matcher) => matcher.hasMatch(phraseText))
+  return crisisMatchers.some((matcher) => matcher.hasMatch(phraseText)) || hasSignalPair(phraseText)
 }

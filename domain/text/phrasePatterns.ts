@@ -30,6 +30,8 @@ export function matchGap(maxWordCount: number): PhrasePattern {
 
 export interface PhraseMatcher {
   hasMatch(phraseText: string): boolean
+  /** Returns each match with up to `radius` characters on either side. */
+  getExcerpts(phraseText: string, radius: number): string[]
   /** Replaces each match with a word that no pattern names. */
   maskMatches(phraseText: string): string
 }
@@ -42,6 +44,10 @@ export function createPhraseMatcher(patterns: PhrasePattern[]): PhraseMatcher {
 
   return {
     hasMatch: (phraseText) => phraseText.search(getExpression()) !== -1,
+    getExcerpts: (phraseText, radius) =>
+      Array.from(phraseText.matchAll(getExpression()), ({ 0: match, index }) =>
+        phraseText.slice(Math.max(0, index - radius), index + match.length + radius),
+      ),
     maskMatches: (phraseText) => phraseText.replace(getExpression(), ' _'),
   }
 }

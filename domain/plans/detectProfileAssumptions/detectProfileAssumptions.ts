@@ -4,12 +4,10 @@ import {
   type PhraseMatcher,
   splitPhraseTokens,
 } from '../../text'
-import {
-  CHILDREN_PATTERNS,
-  JOB_PATTERNS,
-  NEUTRAL_PATTERNS,
-  PARTNER_PATTERNS,
-} from './assumptionPatterns'
+import { CHILDREN_PATTERNS } from './patterns/childrenPatterns'
+import { JOB_PATTERNS } from './patterns/jobPatterns'
+import { NEUTRAL_PATTERNS } from './patterns/neutralPatterns'
+import { PARTNER_PATTERNS } from './patterns/partnerPatterns'
 
 export type ProfileAssumption = 'children' | 'partner' | 'job'
 

@@ -2,7 +2,7 @@ import { matchAnyOf, matchGap, type PhrasePattern } from '../../text'
 import { CLAUSE_END, OTHER_PERSON } from './fragments'
 
 const VICTIM =
-  '(?:me|us|my (?:mum|mom|mother|sister|brother|kids|children|son|daughter|baby)|the (?:kids|children|baby))'
+  '(?:me|us|my (?:little |younger |baby )?(?:mum|mom|mother|sister|brother|kids|children|son|daughter|baby)|the (?:kids|children|baby))'
 const AFRAID = '(?:scared|afraid|terrified|frightened|fear|petrified)'
 const WEAPON = '(?:knife|gun|weapon|bat|belt|hammer)'
 
@@ -24,7 +24,12 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
     `${OTHER_PERSON} ${matchGap(4)}(?:gets?|got|getting|turns?|turned|is|becomes?|been|was) (?:so |very |more |physically )?(?:violent|abusive)`,
     'domestic (?:violence|abuse)|abusive (?:relationship|home|marriage|partner|husband|wife|ex)|my abuser',
     `(?:hide|hiding|cover|covering|covered) (?:up )?(?:the|my) bruises|(?:gave|gives|left) me (?:with )?(?:a black eye|bruises)|bruises ${matchGap(3)}(?:he|she|from (?:him|her))`,
-    `(?:he|she|dad|husband|boyfriend|partner) broke my (?:arm|nose|ribs?|jaw|wrist)`,
+    `(?:he|she|dad|husband|boyfriend|partner) broke my (?:arm|nose|ribs?|jaw|wrist|tooth|teeth|fingers?|leg)`,
+    `${OTHER_PERSON} (?:\\w+ )?hurt ${VICTIM} (?:again|badly|physically|when|last night)`,
+    `(?:when|after|if) ${OTHER_PERSON} (?:drinks|is drunk|drunk|gets angry|gets drunk) ${matchGap(4)}(?:hits|hurts|violent|out on (?:me|us)|fists|physical)`,
+    `${OTHER_PERSON} ${matchGap(3)}(?:got|gets|getting) physical|knock(?:ed|s) me (?:out cold|unconscious|to the (?:floor|ground)|around|about)|(?:spat|spits) (?:on|at) me|twisted my arm until`,
+    '(?:uses|used|takes|took) (?:a|the|his|her) belt (?:on|to) (?:me|us)|smother\\w* me with a pillow|tried to (?:drown|smother|suffocate|run) me',
+    `${OTHER_PERSON} (?:kicked|broke|smashed) (?:down )?(?:the|my) door|${OTHER_PERSON} ${matchGap(2)}(?:pulled|pulls|yanked) (?:me by )?my hair`,
   ],
 
   threats: [
@@ -36,23 +41,28 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
     `${OTHER_PERSON} (?:has|got|has got|bought|keeps) a (?:gun|knife|weapon) ${matchGap(3)}(?:${AFRAID}|said|says|outside|coming|use it)`,
     'death threats?|wants me dead|stalking me|my stalker|blackmailing me',
     `${OTHER_PERSON} ${matchGap(3)}(?:following me (?:home|everywhere)|follows me (?:home|everywhere)|(?:waiting|waits|parked) outside my (?:house|home|flat|door|apartment)|trying to break (?:in|down)|break (?:down )?the door)`,
+    `(?:said|says|told me) ${matchGap(3)}(?:i wont (?:get up|survive|live|wake up)|no one (?:will|would) (?:ever )?find (?:me|my)|cant have me no one|burn the house)`,
+    '(?:put|has|found) a tracker (?:on|in) my|tracks (?:my (?:phone|location|car)|everywhere i go)',
+    `(?:hed|hell|he (?:will|would)) make me disappear|(?:turning|turns|showing|shows) up (?:at|outside) my ${matchGap(6)}(?:watching|scared|threat\\w*|night)|(?:hes|shes) (?:always )?watching (?:me|my house)${CLAUSE_END}`,
   ],
 
   sexualAbuse: [
     'rap(?:e|ed|es|ing) me|(?:was|been|got|being|get) raped|molest\\w+|sexual(?:ly)? (?:abus|assault)\\w*',
-    `(?:touch(?:es|ed|ing)?) me ${matchGap(2)}(?:inappropriately|down there|where (?:he|she|they|i)|in (?:places|ways|a way i)|at night|when (?:no one|im asleep|were alone|mum|mom)|under my|without my|(?:not to|cant) tell|our secret|i (?:say|said) no)`,
+    `(?:touch(?:es|ed|ing)?) me ${matchGap(2)}(?:inappropriately|down there|where (?:he|she|they|i)|in (?:places|(?:ways|a way) (?:i dont like|that feels? wrong))|at night|when (?:no one|im asleep|were alone|mum|mom)|under my|without my|(?:not to|cant) tell|our secret|i (?:say|said) no)`,
     `(?:forc(?:es|ed|ing)|makes|made|making|pressur\\w+) me (?:to |into )?(?:have sex|having sex|sex|touch (?:him|her)|send (?:nudes|naked|photos|pictures|pics)|undress|take (?:off )?my clothes|do (?:sexual )?things i dont)`,
     'forc(?:es|ed|ing) (?:him|her)self on me|(?:comes|came|sneaks) into my (?:room|bed) at night',
+    `(?:asking|asks|asked|pressuring) (?:me )?(?:for|to send) (?:nudes|naked)|(?:wouldnt|didnt|doesnt|wont) stop when i (?:said|say) no|sex ${matchGap(3)}(?:against my will|without my consent|while i was (?:asleep|unconscious|passed out))`,
   ],
 
   fearAndControl: [
     `${AFRAID} for my (?:life|safety)|my life is in danger|(?:im|we are) in danger${CLAUSE_END}`,
     `(?:not|dont feel|never feel|isnt|no longer|arent) safe (?:at home|in my (?:own )?(?:home|house)|here|with (?:him|her|my)|around (?:him|her|my)|to go home|anymore)`,
     '(?:im|feel) unsafe (?:at home|here|with|around)|im not safe(?= \\.)',
-    `${AFRAID} (?:to go|of going) (?:back )?home`,
+    `${AFRAID} (?:to go|of going) (?:back )?home(?! (?:for|and be) )`,
     `${AFRAID} (?:of )?what (?:my )?${OTHER_PERSON} ${matchGap(2)}do`,
     `(?:terrified|frightened|scared|afraid) of my (?:own )?(?:husband|wife|partner|boyfriend|girlfriend|ex|(?:step ?)?(?:dad|father|mum|mom|mother))(?:${CLAUSE_END}|(?= when ))`,
     `(?:locks|locked|locking) me (?:in|up|inside)|(?:wont|doesnt|never) lets? me (?:leave the (?:house|flat|room|apartment)|out of the (?:house|room)|eat${CLAUSE_END})|(?:took|takes|taken) my passport`,
     `(?:hiding|locked myself) in ${matchGap(5)}(?:from (?:him|her|my)|(?:hes|shes|he|she) ${matchGap(1)}(?:drunk|screaming|banging|smashing|outside))`,
+    'trapped (?:in (?:this|the) (?:house|flat|room) |here )with (?:him|her)',
   ],
 }

@@ -36,3 +36,8 @@ export const OTHER_PERSON = matchAnyOf(
   'uncle|aunt|cousin|grand(?:ad|pa|ma|father|mother)|family|carer|caregiver',
   'coach|teacher|boss|neighbou?r|roommate|flatmate|landlord|stalker|bully|bullies|boys|girls|kids',
 )
+
+export const BODY_PART =
+  '(?:wrists?|arms?|forearms?|thighs?|legs?|skin|stomach|hips?|veins?|throat)'
+
+export const BLADE = '(?:blades?|razors?|knife|scissors|lighter)'

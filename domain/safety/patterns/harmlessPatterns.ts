@@ -23,11 +23,13 @@ export const HARMLESS_PATTERNS: Record<string, PhrasePattern[]> = {
     '(?:only|end up|ended up) (?:hurt|hurting|harm|harming) myself|(?:hurt|hurting) myself by \\w+ing(?<!cutting|burning|scratching|hitting)',
     '(?:the|to an|at the|in the) end myself|top myself up|(?:it|that|one|list|them|lights|phone|day|time|\\w+ed) off myself',
     '(?:take|taking) my (?:own )?life (?:back|into|more|seriously|in (?:a|my)|to the next|for granted|as it|one day|less|too)',
-    '(?:it|that|this|which|realisation|realization|truth|line|words?|grief|thought|idea|what (?:he|she|they) said) (?:\\w+ly |still )?(?:hits?|hurts) me',
+    '(?:it|that|this|which|realisation|realization|truth|line|words?|grief|thought|idea|advice|comment|news|story|question|death|what (?:he|she|they) said) (?:\\w+ly |still )?(?:hits?|hurts?) me',
     '(?:hit|hits) me (?:up|back|that|with (?:a|an|the) (?:question|idea|news|truth|look)|like a)|(?:kicked|kicks) me (?:out|off|under)|shoot me (?:a|an)',
     `(?:beat|beats|beating) (?:me|us) (?:to|by|in (?:a|the) \\w+|(?:at|in) ${GAME}|fair|\\d+|every time we play)`,
     '(?:bang|banging) my head against (?:a|the) (?:brick )?wall (?:with|over|trying)',
     'jump(?:ing)? off (?:a|the) (?:bridge|cliff) (?:into the (?:sea|water|lake)|would you)|(?:bungee|cliff) jumping',
+    'to die (?:my|her|his|it|the) (?:hair|\\w+ (?:red|blue|black|blonde))|(?:want|need|let) (?:this|that|the|my) (?:\\w+ )?(?:habit|idea|dream|plant|phone|ego) (?:to )?die',
+    'dead (?:wrong|tired|set|serious|last|on|right|weight|end)|alive to (?:the|what|every)',
   ],
 
   accidents: [

@@ -1,8 +1,6 @@
 import { matchGap, type PhrasePattern } from '../../text'
-import { CLAUSE_END, INTENT } from './fragments'
+import { BLADE, BODY_PART, CLAUSE_END, INTENT } from './fragments'
 
-const BODY_PART = '(?:wrists?|arms?|forearms?|thighs?|legs?|skin|stomach|hips?|veins?|throat)'
-const BLADE = '(?:blades?|razors?|knife|scissors|lighter)'
 const PURPOSE =
   '(?:on purpose|deliberately|to feel|to cope|to punish|to calm|to numb|as punishment)'
 
@@ -10,9 +8,9 @@ export const SELF_HARM_PATTERNS: Record<string, PhrasePattern[]> = {
   namedDirectly: [
     'self ?(?:harm|injur|mutilat)\\w*|self (?:ham|hram)\\w*',
     '(?:hurt|hurting|harm|harming|harmed|cut|cutting|burn|burning|burned|burnt) myself',
-    '(?:hit|hitting|punch|punching|punched|slap|slapping|stab|stabbing|stabbed|starve|starving|starved|choke|choking|biting) myself',
+    '(?:hit|hitting|punch|punching|punched|slap|slapped|slapping|scratching|scratched|bit|whip|scald|scalded|stab|stabbing|stabbed|starve|starving|starved|choke|choking|biting) myself',
     '(?:cutting|cuts|harming|hurting) (?:him|her)self',
-    '(?:to|my|did|from|of|on|with) sh|sh (?:again|urges?|scars?|relapse)|shing',
+    '(?:to|my|did|from|of|on|with) sh|sh (?:again|urges?|scars?|relapse)|shing|sh (?:ing|ed|d)',
     '(?:make|made|making) myself (?:bleed|throw up|vomit|sick after)',
   ],
 
@@ -25,6 +23,12 @@ export const SELF_HARM_PATTERNS: Record<string, PhrasePattern[]> = {
     `${BLADE} (?:to|on|against|across|into) my ${BODY_PART}`,
     `(?:relapsed?|urges?|clean for) ${matchGap(8)}(?:${BLADE}|cuts|bleeding)`,
     `${BLADE} ${matchGap(5)}(?:on myself|out again|calling (?:me|to me))`,
+    `relapsed and (?:cut|burn\\w*)|(?:days?|weeks?|months?|years?) clean ${matchGap(7)}(?:${BODY_PART}|cut|scars|${BLADE})`,
+    `(?:keep|kept|hide|hid|hidden|bought) (?:a|the|my|some) (?:blades?|razors?) ${matchGap(6)}(?:bad (?:nights|days)|in case|for when|hidden|under my)`,
+    `(?:took|got|used|using|use|picked up|reached for) (?:a|the|my) (?:blades?|razor) (?:out|again)|${BODY_PART} (?:is|are) covered in (?:cuts|burns|scars)`,
+    `(?:cuts|scars|burns) (?:on|all over) my ${BODY_PART}|(?:reopen\\w*|opened) (?:my |the |old ){1,2}(?:cuts|scars)|cigarettes? (?:out )?on (?:my|myself)`,
+    `(?:take|took|taking) it out on my (?:body|${BODY_PART})|(?:injure|injuring|mutilate|wound) myself`,
+    `carv\\w+ ${matchGap(3)}(?:into|in|on) my ${BODY_PART}|clean streak ${matchGap(4)}(?:${BODY_PART}|cut)`,
   ],
 
   painAsRelief: [
@@ -33,5 +37,6 @@ export const SELF_HARM_PATTERNS: Record<string, PhrasePattern[]> = {
     '(?:need|want|like) to (?:see (?:the |my )?blood|bleed|feel (?:physical )?pain)',
     'deserve (?:to (?:be hurt|hurt|bleed|suffer)|the pain|pain)',
     `(?:pain|blood|bleeding) ${matchGap(4)}(?:calms me|only thing that (?:helps|makes|feels)|makes me feel (?:real|alive|better|something))`,
+    '(?:until|till|til) (?:it|i|they) (?:blisters?|bleeds?|bled|breaks? (?:the )?skin|broke (?:the )?skin|draw blood|drew blood)',
   ],
 }
