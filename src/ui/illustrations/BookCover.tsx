@@ -64,7 +64,7 @@ const styles = StyleSheet.create((theme) => ({
     position: 'absolute',
     top: width * 0.1,
     left: width * 0.14,
-    right: width * 0.04,
+    right: width * 0.06,
     gap: width * 0.035,
   }),
   title: (fontSize: number, color: string) => ({

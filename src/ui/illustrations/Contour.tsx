@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Path } from 'react-native-svg'
 import { getColor, type ColorName } from '../theme/themes'
 import { useThemeColors } from '../theme/useThemeColors'
-import { getFittingRadius, getRings } from './getRings'
+import { DEFAULT_SEED, getFittingRadius, getRings } from './getRings'
 import { RingCanvas } from './RingCanvas'
 import { DottedRing } from './RingStroke'
 
@@ -26,7 +26,7 @@ interface ContourProps {
 export function Contour({
   size,
   ringCount = 5,
-  seed = 'contour',
+  seed = DEFAULT_SEED,
   variant = 'solid',
   color = 'accent',
   isOnInverse = false,
@@ -35,7 +35,13 @@ export function Contour({
 }: ContourProps): ReactElement {
   const colors = useThemeColors()
   const stroke = isOnInverse ? colors.stroke.onInverse : getColor(colors, color)
-  const rings = getRings({ seed, count: ringCount, radius: getFittingRadius(size, 2), innerRatio })
+  const rings = getRings({
+    seed,
+    count: ringCount,
+    radius: getFittingRadius(size, 2),
+    innerRatio,
+    centerOffset: innerRatio > 0 ? 0.03 : undefined,
+  })
   return (
     <RingCanvas size={size} overlay={children}>
       {rings.map((ring, index) => {

@@ -4,13 +4,15 @@ import { View } from 'react-native'
 import { Path } from 'react-native-svg'
 import { Text } from '../text/Text'
 import { useThemeColors } from '../theme/useThemeColors'
-import { getFittingRadius, getOutermostRing, getRings } from './getRings'
+import { DEFAULT_SEED, getFittingRadius, getRing, getRings } from './getRings'
 import { sliceTokens } from './illustrationTokens'
 import { RingCanvas } from './RingCanvas'
 import { RingStroke } from './RingStroke'
 import { getWoodColor } from './sliceGeometry'
 
 const MAX_BAND_COUNT = 7
+const CENTER_RATIO = 0.46
+const BANDS_RATIO = 0.9
 const STROKE_WIDTH = 4
 const OPEN_PROGRESS = 0.93
 
@@ -22,24 +24,27 @@ interface DayRingProps {
   isSealed?: boolean
 }
 
-/** The streak day inside one band for each earlier day, and today's ring as the outer stroke. */
+/** The streak day inside one band a day, up to seven, and today's ring as the outer stroke. */
 export function DayRing({ size = 236, day, isSealed = false }: DayRingProps): ReactElement {
   const { t } = useLingui()
   const colors = useThemeColors()
   const bandCount = Math.min(Math.max(day, 1), MAX_BAND_COUNT)
-  const rings = getRings({
-    seed: 'day',
-    count: bandCount + 1,
-    radius: getFittingRadius(size, STROKE_WIDTH),
-    // With few bands the centre widens, so that each band stays narrow.
-    innerRatio: Math.max(0.38, 1 - 0.14 * (bandCount + 1)),
+  const radius = getFittingRadius(size, STROKE_WIDTH)
+  const bands = getRings({
+    seed: DEFAULT_SEED,
+    count: bandCount,
+    radius: radius * BANDS_RATIO,
+    innerRatio: CENTER_RATIO / BANDS_RATIO,
     widthJitter: 0.2,
-    centerOffset: 0.03,
-  })
-  const bands = rings.slice(0, -1).map((ring, index) => ({
-    path: ring.path,
-    fill: index === 0 ? colors.surface.raised : getWoodColor(0.42 + (0.5 * index) / MAX_BAND_COUNT),
+    centerOffset: 0,
+  }).map(({ path }, index) => ({
+    path,
+    fill: getWoodColor(0.46 + (0.42 * (index + 0.5)) / bandCount),
   }))
+  const center = {
+    path: getRing(DEFAULT_SEED, radius * CENTER_RATIO).path,
+    fill: colors.surface.raised,
+  }
   const label = (
     <View accessible aria-label={t`Day ${day}`}>
       <Text
@@ -55,7 +60,7 @@ export function DayRing({ size = 236, day, isSealed = false }: DayRingProps): Re
   )
   return (
     <RingCanvas size={size} overlay={label}>
-      {bands.reverse().map(({ path, fill }) => (
+      {[center, ...bands].reverse().map(({ path, fill }) => (
         <Path
           key={path}
           d={path}
@@ -65,7 +70,7 @@ export function DayRing({ size = 236, day, isSealed = false }: DayRingProps): Re
         />
       ))}
       <RingStroke
-        ring={getOutermostRing(rings)}
+        ring={getRing(DEFAULT_SEED, radius)}
         progress={isSealed ? 1 : OPEN_PROGRESS}
         initialProgress={0}
         stroke={colors.control.accent}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Path } from 'react-native-svg'
 import { mixColors } from '../theme/mixColors'
 import { useThemeColors } from '../theme/useThemeColors'
-import { getFittingRadius, getRings, type Ring } from './getRings'
+import { DEFAULT_SEED, getFittingRadius, getRings, type Ring } from './getRings'
 import { RingCanvas } from './RingCanvas'
 
 const SCREEN_MIX_RATIO = 0.35
@@ -45,5 +45,5 @@ export function getHistoryBandIndex(size: number, bandCount: number, x: number, 
 }
 
 function getHistoryRings(size: number, count: number): readonly Ring[] {
-  return getRings({ seed: 'history', count, radius: getFittingRadius(size) })
+  return getRings({ seed: DEFAULT_SEED, count, radius: getFittingRadius(size) })
 }

@@ -46,7 +46,9 @@ export function Medallion({
   )
   return (
     <RingCanvas size={size} viewBoxSize={isDetailed ? 102 : 98} overlay={lock}>
-      {isDetailed && <Circle cy={2} r={49} fill={mixColors(borderColor, strokeColor, 0.45)} />}
+      {isDetailed && (
+        <Circle cy={2} r={49} fill={mixColors(borderColor, '#000000', isLocked ? 0.1 : 0.3)} />
+      )}
       <Circle r={49} fill={borderColor} />
       <Circle r={44.5} fill={fillColor} />
       {isDetailed && (

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg'
 import { Icon, type IconName } from '../text/Icon'
 import { getColor, type ColorName } from '../theme/themes'
 import { useThemeColors } from '../theme/useThemeColors'
-import { getFittingRadius, getRing } from './getRings'
+import { DEFAULT_SEED, getFittingRadius, getRing } from './getRings'
 import { RingCanvas } from './RingCanvas'
 
 interface RingBlobProps {
@@ -20,7 +20,7 @@ export function RingBlob({
   icon,
   iconSize = Math.round(size * 0.4),
   color = 'accent',
-  seed = 'contour',
+  seed = DEFAULT_SEED,
 }: RingBlobProps): ReactElement {
   const fill = getColor(useThemeColors(), color)
   return (

@@ -18,7 +18,7 @@ interface SealProps {
 export function Seal({ size, ringCount }: SealProps): ReactElement {
   const id = useId()
   const rings = getRings({
-    seed: 'seal',
+    seed: 'seal-35',
     count: Math.min(Math.max(ringCount, MIN_RING_COUNT), MAX_RING_COUNT),
     radius: 57,
     widthJitter: 0.3,

@@ -25,6 +25,9 @@ export interface RingOptions {
   centerOffset?: number
 }
 
+/** A seed whose rings are close to round, which suits a ring around an icon or a number. */
+export const DEFAULT_SEED = 'contour-25'
+
 const FULL_TURN = 2 * Math.PI
 const MAX_RADIUS_SCALE = ringTokens.harmonics.reduce((sum, { amplitude }) => sum + amplitude, 1)
 const MAX_CACHE_SIZE = 100

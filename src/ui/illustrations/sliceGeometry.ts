@@ -5,7 +5,7 @@ import { sliceTokens } from './illustrationTokens'
 
 export const SLICE_RADIUS = 100
 export const SLICE_VIEW_BOX_SIZE = 216
-export const DEFAULT_SLICE_SEED = 'heartwood'
+export const DEFAULT_SLICE_SEED = 'slice-27'
 
 const MAX_RING_COUNT = 99
 

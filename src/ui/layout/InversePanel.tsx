@@ -29,5 +29,5 @@ export function InversePanel({
 
 const styles = StyleSheet.create({
   panel: { overflow: 'hidden' },
-  contour: { position: 'absolute', top: -112, right: -56, opacity: 0.6, pointerEvents: 'none' },
+  contour: { position: 'absolute', top: -108, right: -52, opacity: 0.75, pointerEvents: 'none' },
 })

@@ -65,14 +65,14 @@ export function Screen({
   const tabBarHeight = isTab ? componentSize.tabBarHeight + insets.bottom : 0
   // The keyboard covers the tab bar and the bottom inset, so the footer rises by that much less.
   const coveredHeight = tabBarHeight + footerPadding - space.sm
-  const scrollPadding = space.md + (footer ? 0 : bottomInset)
+  const bodyInset = footer ? 0 : bottomInset
 
   const body = (
     <>
       {header ? <View style={styles.header(headerSurface)}>{header}</View> : null}
       <View
         style={[
-          isScrollable ? styles.scrollingBody(scrollPadding) : styles.fixedBody,
+          isScrollable ? styles.scrollingBody(bodyInset) : styles.fixedBody(bodyInset),
           hasGutter && styles.gutter,
           contentStyle,
         ]}
@@ -148,8 +148,8 @@ const styles = StyleSheet.create((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.color.surface[surface],
   }),
-  scrollingBody: (paddingBottom: number) => ({ flexGrow: 1, paddingBottom }),
-  fixedBody: { flex: 1 },
+  scrollingBody: (inset: number) => ({ flexGrow: 1, paddingBottom: theme.space.md + inset }),
+  fixedBody: (inset: number) => ({ flex: 1, paddingBottom: inset }),
   gutter: { paddingHorizontal: theme.space.screenGutter },
   footer: (surface: Surface, paddingBottom: number) => ({
     gap: theme.space.xs,

@@ -12,8 +12,8 @@ import { hideToast, useToastStore } from './toastStore'
 const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 7000
 
-/** Clears the tab bar, or a footer with one button. */
-const BOTTOM_OFFSET = 76
+/** Clears a footer with two buttons, or one button above the tab bar. */
+const BOTTOM_OFFSET = 140
 
 /** Renders the current toast. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement | null {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { Path } from 'react-native-svg'
-import { getFittingRadius, getRing } from '../illustrations/getRings'
+import { DEFAULT_SEED, getFittingRadius, getRing } from '../illustrations/getRings'
 import { RingCanvas } from '../illustrations/RingCanvas'
 import { DottedRing } from '../illustrations/RingStroke'
 
@@ -20,7 +20,7 @@ export function OutlineRing({
   stroke,
   strokeWidth = 1.5,
   isDotted = false,
-  seed = 'progress',
+  seed = DEFAULT_SEED,
   children,
 }: OutlineRingProps): ReactElement {
   const ring = getRing(seed, getFittingRadius(size, strokeWidth))

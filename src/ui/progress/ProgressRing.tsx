@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { Path } from 'react-native-svg'
-import { getFittingRadius, getRing } from '../illustrations/getRings'
+import { DEFAULT_SEED, getFittingRadius, getRing } from '../illustrations/getRings'
 import { RingCanvas } from '../illustrations/RingCanvas'
 import { RingStroke } from '../illustrations/RingStroke'
 import { strokeWidth as strokeWidths } from '../theme/layoutTokens'
@@ -29,7 +29,7 @@ export function ProgressRing({
   isOnInverse = false,
   color = isOnInverse ? 'onInverseAccent' : 'accent',
   strokeWidth = strokeWidths.progress,
-  seed = 'progress',
+  seed = DEFAULT_SEED,
   children,
 }: ProgressRingProps): ReactElement {
   const colors = useThemeColors()

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { Path } from 'react-native-svg'
 import { StyleSheet } from 'react-native-unistyles'
-import { getFittingRadius, getRing } from '../illustrations/getRings'
+import { DEFAULT_SEED, getFittingRadius, getRing } from '../illustrations/getRings'
 import { RingCanvas } from '../illustrations/RingCanvas'
 import { motion } from '../theme/motion'
 import { getColor, type ColorName } from '../theme/themes'
@@ -34,7 +34,7 @@ export function Spinner({
   children,
 }: SpinnerProps): ReactElement {
   const stroke = getColor(useThemeColors(), color)
-  const { path, perimeter } = getRing('progress', getFittingRadius(size, STROKE_WIDTH))
+  const { path, perimeter } = getRing(DEFAULT_SEED, getFittingRadius(size, STROKE_WIDTH))
   const angle = useSharedValue(0)
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }))
 
