@@ -1,4 +1,3 @@
-import { Platform } from 'react-native'
 import { ACTIVE_USER_ID_KEY, closeSession, openSession } from '@/session'
 import type { SeedName } from '../seeds/seedNames'
 import { controlsStore, loadControls, updateControls } from './controlsStore'
@@ -8,13 +7,14 @@ import type { LaunchOptions } from './devControls'
 import { removeAppData } from './installation'
 import type { PlatformServices } from './PlatformServices'
 
-/** sql.js does not resolve on a phone, nor op-sqlite in a browser, so only one side is loaded. */
+/**
+ * sql.js does not resolve on a phone, nor op-sqlite in a browser. The condition is inside
+ * `import()` because a development export bundles both branches of an `if`.
+ */
 async function loadPlatformServices(launchOptions: LaunchOptions): Promise<PlatformServices> {
-  if (Platform.OS === 'web') {
-    return (await import('./createPreviewServices')).createPreviewServices(launchOptions)
-  } else {
-    return (await import('./createPhoneServices')).createPhoneServices()
-  }
+  const platform: { createPlatformServices(options: LaunchOptions): PlatformServices } =
+    await import(process.env.EXPO_OS === 'web' ? './previewPlatform' : './phonePlatform')
+  return platform.createPlatformServices(launchOptions)
 }
 
 /** Signs in as a new guest, has the server write the seed, and pulls all of it. */

@@ -12,7 +12,7 @@ import { LOOPBACK_HOST } from '../ports'
 import type { LaunchOptions } from './devControls'
 import type { PlatformServices } from './PlatformServices'
 
-export function createPreviewServices({
+export function createPlatformServices({
   initialUrl,
   widgetTaps = [],
 }: LaunchOptions): PlatformServices {

@@ -9,7 +9,7 @@ import { NativeTimePicker } from '@/services/native/NativeTimePicker'
 import { LOOPBACK_HOST } from '../ports'
 import type { PlatformServices } from './PlatformServices'
 
-export function createPhoneServices(): PlatformServices {
+export function createPlatformServices(): PlatformServices {
   return {
     services: {
       links: createDeviceLinks(),
