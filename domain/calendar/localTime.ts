@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants'
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz'
 import { addDays } from './dateArithmetic'
 
-const RELEASE_TIME = '05:00'
+export const RELEASE_TIME = '05:00'
 const EVENING_START_TIME = '18:00'
 
 export function getLocalDate(timestamp: Date, timeZone: string): string {

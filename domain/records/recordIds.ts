@@ -40,3 +40,6 @@ export const getSealQuestionId = (sealedDate: string): string =>
 
 /** The line that shows on the morning after `sealedDate`. */
 export const getMorningLineId = (sealedDate: string): string => `message:morning:${sealedDate}`
+
+/** `key` names what earns the note point once: a task, a practice on a date, or a day. */
+export const getNoteAwardId = (key: string): string => `award:note:${key}`

@@ -1,3 +1,3 @@
-export * from './ui/TodayScreen'
-export * from './ui/TaskScreen'
-export * from './ui/SealDayScreen'
+export * from './ui/SealDayScreen/SealDayScreen'
+export * from './ui/TaskScreen/TaskScreen'
+export * from './ui/TodayScreen/TodayScreen'

@@ -1,6 +1,6 @@
 import { getEffectiveDate } from '../../calendar'
 import { POINTS } from '../../progress'
-import { getDay, getNoteId, getProgress, getUser, type Note } from '../../records'
+import { getDay, getNoteAwardId, getNoteId, getProgress, getUser, type Note } from '../../records'
 import { detectCrisisLanguage } from '../../safety'
 import { extendsStem } from '../../text'
 import type { Payload } from '../command'
@@ -36,7 +36,7 @@ export async function createNote(
 }
 
 function grantNotePoint({ records }: CommandContext, key: string, date: string): Promise<void> {
-  return grantAward(records, { id: `award:note:${key}`, date, stat: 'mind', points: POINTS.note })
+  return grantAward(records, { id: getNoteAwardId(key), date, stat: 'mind', points: POINTS.note })
 }
 
 async function attachToTask(context: CommandContext, note: Note): Promise<void> {

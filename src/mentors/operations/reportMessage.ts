@@ -1,0 +1,12 @@
+import type { CallableRequest } from '@domain/api'
+import { callServer, type Session } from '@/session'
+
+export type ReportReason = CallableRequest<'reportMentorMessage'>['reason']
+
+export async function reportMessage(
+  session: Session,
+  messageId: string,
+  reason: ReportReason,
+): Promise<void> {
+  await callServer(session, 'reportMentorMessage', { messageId, reason })
+}

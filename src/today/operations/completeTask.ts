@@ -1,0 +1,17 @@
+import type { Action } from '@domain/commands'
+import { getNewNoteDraftKey } from '@/data'
+import { dispatch, type Session } from '@/session'
+
+/** Completes a Do task. An empty `noteText` saves no note. */
+export function completeTask(session: Session, taskId: string, noteText: string): Promise<void> {
+  const target = { type: 'task', id: taskId } as const
+  return dispatch(
+    session,
+    ({ date }) => {
+      const actions: Action[] = [{ type: 'completeTask', payload: { taskId, date } }]
+      if (noteText) actions.push({ type: 'saveNote', payload: { target, text: noteText, date } })
+      return actions
+    },
+    { draftKey: getNewNoteDraftKey(target) },
+  )
+}

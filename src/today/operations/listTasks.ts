@@ -1,0 +1,12 @@
+import { keepPreviousData, queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import type { Task } from '@domain/records'
+import { readLocal, type Session } from '@/session'
+
+export function tasksQuery(session: Session, taskIds: string[]): UseQueryOptions<Task[]> {
+  return queryOptions<Task[]>({
+    queryKey: ['tasks', taskIds],
+    queryFn: () => readLocal(session, ({ records }) => records.findMany('task', taskIds)),
+    placeholderData: keepPreviousData,
+    meta: { recordTypes: ['task'] },
+  })
+}

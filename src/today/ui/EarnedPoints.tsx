@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react'
+import { type StatPoints, STATS } from '@domain/records'
+import { PointsLabel } from '@/ui'
+
+interface EarnedPointsProps {
+  points: StatPoints
+  size?: 'small' | 'large'
+}
+
+/** One label for each stat that earned something. The parent lays them out. */
+export function EarnedPoints({ points, size }: EarnedPointsProps): ReactElement[] {
+  return STATS.filter((stat) => points[stat] > 0).map((stat) => (
+    <PointsLabel key={stat} stat={stat} points={points[stat]} size={size} />
+  ))
+}

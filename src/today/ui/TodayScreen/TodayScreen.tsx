@@ -1,0 +1,116 @@
+import { useLingui } from '@lingui/react/macro'
+import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native-unistyles'
+import { FullAccessNotice } from '@/billing'
+import { OfflineNotice } from '@/feedback'
+import { OpenChapterButton } from '@/plans'
+import { ReminderOfferSheet } from '@/reminders'
+import { useSession } from '@/session'
+import { StreakCarePanel } from '@/streak'
+import { Button, Screen } from '@/ui'
+import { type Today, todayQuery } from '../../operations/getToday'
+import { AllDoneView } from './AllDoneView'
+import { EarlierTasks } from './EarlierTasks'
+import { HistoryNotice } from './HistoryNotice'
+import { MorningBannerPanel } from './MorningBannerPanel'
+import { NextChapterView } from './NextChapterView'
+import { NoBookActions, NoBookView } from './NoBookView'
+import { OpenTasksView } from './OpenTasksView'
+import { SealedView } from './SealedView'
+import { TodayHeader } from './TodayHeader'
+
+function SealDayButton({ today }: { today: Today }): ReactElement {
+  const { t } = useLingui()
+  const navigation = useNavigation()
+  return (
+    <Button
+      label={t`Seal Day`}
+      isDisabled={!today.canSeal}
+      disabledHint={t`after one task`}
+      onPress={() => navigation.navigate('SealDay', { date: today.agenda.day.date })}
+    />
+  )
+}
+
+interface TodayLayout {
+  body: ReactNode
+  footer?: ReactNode
+  hasBanner?: boolean
+}
+
+function getLayout(today: Today): TodayLayout {
+  const { day, sections, openTasks, completedTasks, earlierTaskIds, nextChapters } = today.agenda
+  if (day.sealed) return { body: <SealedView today={today} /> }
+
+  const [next] = nextChapters
+  const sealButton = <SealDayButton today={today} />
+  const earlierTasks = <EarlierTasks taskIds={earlierTaskIds} />
+
+  if (openTasks.length > 0 || completedTasks.length > 0) {
+    const hasOpenTasks = openTasks.length > 0
+    const isAllowanceUnused = day.chapterIds.length === 0
+    return {
+      hasBanner: hasOpenTasks,
+      body: (
+        <>
+          {hasOpenTasks ? <OpenTasksView sections={sections} /> : <AllDoneView today={today} />}
+          {earlierTasks}
+          {isAllowanceUnused && next && <OpenChapterButton chapter={next.chapter} variant="text" />}
+        </>
+      ),
+      footer: sealButton,
+    }
+  }
+
+  if (next) {
+    return {
+      hasBanner: true,
+      body: (
+        <>
+          <NextChapterView {...next} />
+          {earlierTasks}
+        </>
+      ),
+      footer: (
+        <>
+          {today.canSeal && sealButton}
+          <OpenChapterButton chapter={next.chapter} variant={today.canSeal ? 'text' : 'primary'} />
+        </>
+      ),
+    }
+  }
+
+  return {
+    hasBanner: true,
+    body: <NoBookView plan={today.latestPlan} />,
+    footer: (
+      <>
+        {today.canSeal && sealButton}
+        <NoBookActions plan={today.latestPlan} canSeal={today.canSeal} />
+      </>
+    ),
+  }
+}
+
+export function TodayScreen(): ReactElement {
+  const { data: today } = useQuery(todayQuery(useSession()))
+  if (!today) return <Screen isTab />
+
+  const { body, footer, hasBanner } = getLayout(today)
+  return (
+    <Screen isTab contentStyle={styles.content} footer={footer}>
+      <TodayHeader today={today} />
+      <OfflineNotice />
+      <HistoryNotice />
+      <StreakCarePanel summary={today.streak} />
+      {hasBanner && today.banner && <MorningBannerPanel banner={today.banner} />}
+      {body}
+      <FullAccessNotice />
+      <ReminderOfferSheet />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create((theme) => ({ content: { gap: theme.space.md } }))
