@@ -4,6 +4,21 @@ import colors from './assets/widget/colors.json'
 
 const APP_ID = process.env.APP_ID || 'app.heartwood'
 
+// readBuildConfiguration validates these at start-up. They ship inside the app, so none is secret.
+const SETTING_NAMES = [
+  'AI_PROVIDER_NAME',
+  'APPLE_REDIRECT_URL',
+  'APPLE_SERVICES_ID',
+  'FIREBASE_API_KEY',
+  'FIREBASE_APP_ID',
+  'FIREBASE_PROJECT_ID',
+  'GOOGLE_ANDROID_CLIENT_ID',
+  'GOOGLE_IOS_CLIENT_ID',
+  'PRIVACY_URL',
+  'SENTRY_DSN',
+  'TERMS_URL',
+]
+
 // Both widgets draw outside the app, so they get their own copy of these files.
 const WIDGET_FONTS: WithAndroidWidgetsParams['fonts'] = [
   './node_modules/@expo-google-fonts/fraunces/500Medium/Fraunces_500Medium.ttf',
@@ -128,6 +143,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['react-native-android-widget', androidWidgets],
   ],
+  extra: Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name]])),
   experiments: { reactCompiler: true },
 }
 

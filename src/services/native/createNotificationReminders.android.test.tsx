@@ -55,3 +55,11 @@ test('when cancelling, removes pending and delivered notifications', async () =>
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled()
 })
+
+test('when cancelling while a notification is being added, cancels after it is added', async () => {
+  await Promise.all([reminders.schedule(new Date(), 'Title\nBody'), reminders.cancel()])
+
+  expect(Notifications.scheduleNotificationAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    Notifications.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder[0],
+  )
+})

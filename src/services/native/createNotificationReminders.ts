@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro'
+import { Mutex } from 'async-mutex'
 import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
@@ -30,7 +31,25 @@ async function createChannel(): Promise<void> {
   })
 }
 
+/** The first line of `text` is the notification's title, and the rest is its body. */
+async function scheduleNotification(time: Date, text: string): Promise<void> {
+  const [title, ...bodyLines] = text.split('\n')
+  await createChannel()
+  await scheduleNotificationAsync({
+    content: { title, body: bodyLines.join('\n'), sound: true, data: { url: TODAY_URL } },
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: time, channelId: CHANNEL_ID },
+  })
+}
+
+async function cancelNotifications(): Promise<void> {
+  await cancelAllScheduledNotificationsAsync()
+  await dismissAllNotificationsAsync()
+}
+
 export function createNotificationReminders(): Reminders {
+  // Keeps the calls in order, so that `cancel` also removes a notification that is being added.
+  const mutex = new Mutex()
+
   return {
     getPermission: async () => toPermission(await getPermissionsAsync()),
 
@@ -43,19 +62,8 @@ export function createNotificationReminders(): Reminders {
       return granted ? 'granted' : 'denied'
     },
 
-    /** The first line of `text` is the notification's title, and the rest is its body. */
-    async schedule(time, text) {
-      const [title, ...bodyLines] = text.split('\n')
-      await createChannel()
-      await scheduleNotificationAsync({
-        content: { title, body: bodyLines.join('\n'), sound: true, data: { url: TODAY_URL } },
-        trigger: { type: SchedulableTriggerInputTypes.DATE, date: time, channelId: CHANNEL_ID },
-      })
-    },
+    schedule: (time, text) => mutex.runExclusive(() => scheduleNotification(time, text)),
 
-    async cancel() {
-      await cancelAllScheduledNotificationsAsync()
-      await dismissAllNotificationsAsync()
-    },
+    cancel: () => mutex.runExclusive(cancelNotifications),
   }
 }
