@@ -4,8 +4,10 @@ import { type EvalResult, evaluateCase } from './evaluateCase'
 
 /** Returns the exit code: 1 when a setting is missing or a case has an unexpected outcome. */
 async function runEval(): Promise<number> {
-  const { MODEL_BASE_URL: baseUrl, MODEL_API_KEY: apiKey, MODEL_NAME: modelName } = process.env
-  const concurrency = Number(process.env.MODEL_CONCURRENCY ?? DEFAULT_MODEL_CONCURRENCY)
+  const baseUrl = process.env.MODEL_BASE_URL
+  const modelName = process.env.MODEL_NAME
+  const apiKey = process.env.MODEL_API_KEY
+  const concurrency = Number(process.env.MODEL_CONCURRENCY || DEFAULT_MODEL_CONCURRENCY)
   if (!baseUrl || !modelName) {
     console.error('Set MODEL_BASE_URL and MODEL_NAME, and MODEL_API_KEY if the server needs one.')
     return 1

@@ -29,7 +29,8 @@ function createOutput(...paragraphs: (string | null)[][]): MessageOutput {
 function findNoteDetail({ note, task }: ReplyData): string | null {
   const ownText = task?.stem && note.startsWith(task.stem) ? note.slice(task.stem.length) : note
   const detail = toSecondPerson(ownText.trim().split(/[,.;\n]/)[0] ?? '')
-  return detail && countWords(detail) <= MAX_DETAIL_WORD_COUNT ? detail : null
+  const wordCount = countWords(detail)
+  return wordCount > 1 && wordCount <= MAX_DETAIL_WORD_COUNT ? detail : null
 }
 
 function composeChecklist(data: ReplyData): string[] {

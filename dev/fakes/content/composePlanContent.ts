@@ -8,12 +8,16 @@ import type {
   OutlineOutput,
   QuestionnaireData,
   QuestionnaireOutput,
-  ReaderProfile,
 } from '@functions/model'
 import { GENERATED_BOOK_CHAPTERS } from './generatedBookChapters'
-import { toSecondPerson } from './phrases'
+import { lowercaseFirst, toSecondPerson } from './phrases'
 
 const MAX_PERSONAL_INSTRUCTION_LENGTH = 260
+
+const TIME_ANSWER =
+  /^(Just (after|before)|Around|Early|Late|Before|After) (waking|bed|lunch|morning|afternoon|evening)$/
+
+const TIME_WORD = /\b(now|next|today|tonight|tomorrow|morning|evening|bed|when|before|after)\b/i
 
 const GENERATED_BOOK_QUESTIONS: QuestionnaireOutput['questions'] = [
   {
@@ -57,19 +61,38 @@ export function composeOutline({ book }: OutlineData): OutlineOutput {
     : { bookStatus: 'unknown', chapterTitles: [] }
 }
 
-/** Returns a sentence that recalls one of the reader's answers, a different one each chapter. */
-function recallAnswer({ answers }: ReaderProfile, chapterOrder: number): string | null {
-  const entry = answers[(chapterOrder - 1) % answers.length]
-  const [answer] = [entry?.answer ?? []].flat()
-  if (!answer) return null
-  const phrase = toSecondPerson(answer)
-  return phrase.startsWith('you ')
-    ? `You said ${phrase}, so start there.`
-    : `Keep your own answer in mind: ${phrase}.`
+/** Returns a sentence that ties a task to an answer, where one fits the task. */
+function recallAnswer(
+  kind: TaskContent['kind'],
+  instruction: string,
+  data: ChapterData,
+): string | null {
+  const answers = data.reader.answers.flatMap(({ answer }) => answer)
+  const { order } = data.chapter
+  const isStatement = (answer: string): boolean => /^I\b/.test(answer)
+
+  if (kind === 'reflect') {
+    const [answer] = answers
+    if (order > 1 || !answer) return null
+    const phrase = lowercaseFirst(toSecondPerson(answer))
+    return `You ${isStatement(answer) ? 'said' : 'mentioned'} ${phrase}, so you might start there.`
+  }
+  if (order % 2 === 1) {
+    const obstacle = answers.find(isStatement)
+    return order > 1 && obstacle ? `You said ${toSecondPerson(obstacle)}, so keep it small.` : null
+  }
+  const time = answers.find((answer) => TIME_ANSWER.test(answer))
+  return time && !TIME_WORD.test(instruction)
+    ? `Your best time may be ${lowercaseFirst(time)}.`
+    : null
 }
 
-function personalizeInstruction(instruction: string, data: ChapterData): string {
-  const sentence = recallAnswer(data.reader, data.chapter.order)
+function personalizeInstruction(
+  kind: TaskContent['kind'],
+  instruction: string,
+  data: ChapterData,
+): string {
+  const sentence = recallAnswer(kind, instruction, data)
   const personalInstruction = `${instruction} ${sentence}`
   return sentence && personalInstruction.length <= MAX_PERSONAL_INSTRUCTION_LENGTH
     ? personalInstruction
@@ -83,8 +106,7 @@ export function composeChapter(data: ChapterData): ChapterOutput {
     const task: Omit<TaskContent, 'kind' | 'stat'> = fallbackTask ?? genericChapter[kind]
     return {
       title: task.title,
-      instruction:
-        kind === 'reflect' ? personalizeInstruction(task.instruction, data) : task.instruction,
+      instruction: personalizeInstruction(kind, task.instruction, data),
       shortInstruction: task.shortInstruction,
       why: task.why,
       stem: task.stem ?? null,

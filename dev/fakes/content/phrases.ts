@@ -1,16 +1,25 @@
 import { countWords, getOpeningSentence } from '@domain/text'
 
 const SECOND_PERSON_FORMS: [pattern: RegExp, replacement: string][] = [
+  [/^I think /i, ''],
   [/\bI am\b/gi, 'you are'],
   [/\bI was(n’t)?\b/gi, 'you were$1'],
   [/\bI’m\b/gi, 'you’re'],
-  [/\b(I|me)\b/gi, 'you'],
+  [/\b(I|me|we|us)\b/gi, 'you'],
   [/\bmyself\b/gi, 'yourself'],
   [/\b(my|our)\b/gi, 'your'],
   [/\bmine\b/gi, 'yours'],
 ]
 
 const CLAUSE_BOUNDARY = /[,;:(–—]|\s(?:but|because|so that|and then|and I)\s/i
+
+/** Any other capitalised first word may be a name, and keeps its capital. */
+const COMMON_FIRST_WORD =
+  /^(The|A|An|It|This|That|There|When|After|Before|Today|Tonight|What|Every|On|In|At|If|Most)\b/
+
+/** A diary entry often drops its subject, as in "Moved the charger". */
+const LEADING_PAST_VERB =
+  /^([A-Z][a-z]{2,}ed|Read|Put|Left|Made|Went|Took|Felt|Kept|Wrote|Sat|Got) /
 
 const MAX_CLAUSE_WORD_COUNT = 16
 
@@ -24,21 +33,31 @@ export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
 
+export function lowercaseFirst(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1)
+}
+
 /** Turns the user's "My phone wakes me." into "your phone wakes you". */
 export function toSecondPerson(text: string): string {
   const converted = SECOND_PERSON_FORMS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.replace(/'/g, '’').replace(/[\s.!?…]+$/, ''),
   )
-  return converted.replace(/^[A-Z](?![A-Z])/, (letter) => letter.toLowerCase())
+  return converted.replace(COMMON_FIRST_WORD, lowercaseFirst)
 }
 
-/** Returns the opening statement in the second person, or null when it is too short or long. */
+/** Returns the opening statement in the second person, or null when there is no short one. */
 export function getOpeningClause(text: string): string | null {
-  const sentence = getOpeningSentence(text)
+  const sentence = getOpeningSentence(text).replace(
+    LEADING_PAST_VERB,
+    (verb) => `I ${lowercaseFirst(verb)}`,
+  )
   if (sentence.endsWith('?')) return null
   const clause = [sentence, sentence.split(CLAUSE_BOUNDARY)[0] ?? ''].find(
-    (candidate) => countWords(candidate) >= 3 && countWords(candidate) <= MAX_CLAUSE_WORD_COUNT,
+    (candidate) =>
+      /\b(I|is|was|are|were)\b/i.test(candidate) &&
+      countWords(candidate) >= 3 &&
+      countWords(candidate) <= MAX_CLAUSE_WORD_COUNT,
   )
   return clause ? toSecondPerson(clause) : null
 }

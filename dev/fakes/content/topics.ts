@@ -10,7 +10,8 @@ export interface Topic {
 
 const TOPICS: Topic[] = [
   {
-    pattern: /\b(phone|scroll\w*|screens?|instagram|tiktok|youtube|feed|notifications?|tv)\b/i,
+    pattern:
+      /\b(phone|charger|scroll\w*|screens?|instagram|tiktok|youtube|feed|notifications?|tv)\b/i,
     observations: [
       'The screen wins because it is nearest, not because you are weak.',
       'The hand moves before you have decided anything, and now you have seen it move.',
@@ -77,7 +78,7 @@ const TOPICS: Topic[] = [
     checklistItem: 'Take three slow breaths first',
   },
   {
-    pattern: /\b(friends?|mum|mom|dad|sister|brother|family|listen\w*|conversation|thank\w*)\b/i,
+    pattern: /\b(friends?|mum|mom|dad|sister|brother|family|listen\w*|conversation|talk\w*)\b/i,
     observations: [
       'Attention is the rarest thing that one person gives another.',
       'We are made, more than we think, in the company we keep.',
@@ -121,8 +122,13 @@ const GENERAL_TOPIC: Topic = {
   checklistItem: null,
 }
 
-/** Returns the topic of the first of `texts` that has one. */
+function findFirstTopic(text: string): Topic | undefined {
+  return TOPICS.filter(({ pattern }) => pattern.test(text)).sort(
+    (topic, otherTopic) => text.search(topic.pattern) - text.search(otherTopic.pattern),
+  )[0]
+}
+
+/** Returns the topic that `texts` mention first. */
 export function selectTopic(...texts: string[]): Topic {
-  const topics = texts.flatMap((text) => TOPICS.find(({ pattern }) => pattern.test(text)) ?? [])
-  return topics[0] ?? GENERAL_TOPIC
+  return findFirstTopic(texts.join('\n')) ?? GENERAL_TOPIC
 }

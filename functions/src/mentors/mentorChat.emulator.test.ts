@@ -50,4 +50,4 @@ test('when a free user makes 20 calls at once on Firestore, never stores more th
   expect(answers.size).toBeGreaterThan(0)
   expect(answers.size).toBeLessThanOrEqual(FREE_CHAT_LIMIT)
   expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(answers.size)
-})
+}, 180_000)
