@@ -55,6 +55,11 @@ module.exports = defineConfig(
           'newlines-between': 'never',
         },
       ],
+      '@tanstack/query/exhaustive-deps': [
+        'error',
+        // These are constant for the lifetime of a query client.
+        { allowlist: { variables: ['session', 'services'] } },
+      ],
       // These parse every imported package, and TypeScript reports the same mistakes.
       'import/export': 'off',
       'import/named': 'off',
@@ -102,9 +107,10 @@ module.exports = defineConfig(
             // Constants and PascalCase names of two or more words.
             '^[A-Z0-9_-]+$',
             '^([A-Z][a-z]+){2,}$',
-            // Text without a word, such as SVG path data, and CSS functions.
+            // Text without a word, CSS values and SVG path data.
             '^(?!.*[A-Za-z]{2})',
-            '(rgba?|rotate|translate|scale)\\(',
+            '(rgba?|matrix|rotate|translate|scale)\\(|\\dpx ',
+            '^M[\\d.-][\\d\\s.,ACHLMQSTVZachlmqstvz-]+$',
             '^Heartwood$',
           ],
           ignoreNames: [
