@@ -56,7 +56,7 @@ export function Button({
 
   return (
     <Animated.View style={scaleStyle}>
-      <Pressable
+      <Pressable accessibilityRole="button"
         aria-label={hint ? `${label}, ${hint}` : label}
         aria-busy={isLoading}
         disabled={isDisabled || isLoading}

@@ -30,7 +30,7 @@ export function IconButton({
   testID,
 }: IconButtonProps): ReactElement {
   return (
-    <Pressable
+    <Pressable accessibilityRole="button"
       aria-label={label}
       disabled={isDisabled}
       haptic={variant === 'primary' ? 'light' : undefined}

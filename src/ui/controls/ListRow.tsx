@@ -62,7 +62,7 @@ export function ListRow({
   )
   if (!onPress) return <View style={styles.row(isDisabled)}>{content}</View>
   return (
-    <Pressable disabled={isDisabled} onPress={() => onPress()} style={styles.row(isDisabled)}>
+    <Pressable accessibilityRole="button" disabled={isDisabled} onPress={() => onPress()} style={styles.row(isDisabled)}>
       {content}
     </Pressable>
   )

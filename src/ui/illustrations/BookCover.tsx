@@ -1,8 +1,8 @@
-import type { Book } from '@domain/books'
 import type { ReactElement } from 'react'
 import { Text, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 import { StyleSheet } from 'react-native-unistyles'
+import type { Book } from '@domain/books'
 import { getCoverDesign, getCoverInitial, getCoverTitleScale } from './coverDesign'
 import { CoverPattern } from './CoverPattern'
 

@@ -1,6 +1,6 @@
-import type { Stat } from '@domain/records'
 import type { ReactElement } from 'react'
 import { Path } from 'react-native-svg'
+import type { Stat } from '@domain/records'
 import { mixColors } from '../theme/mixColors'
 import { useThemeColors } from '../theme/useThemeColors'
 import { DEFAULT_SEED, getFittingRadius, getRings, type Ring } from './getRings'

@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- The strings are SVG path data. */
 import type { ReactElement } from 'react'
 import { Circle, G, Path } from 'react-native-svg'
 

@@ -93,7 +93,7 @@ function SheetModal({
             <BottomSheet
               ref={sheetRef}
               accessible={false}
-              accessibilityRole={null}
+              accessibilityRole="none"
               accessibilityLabel={null}
               animationConfigs={SLIDE}
               enablePanDownToClose={isDismissible}

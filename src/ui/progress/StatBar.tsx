@@ -1,9 +1,9 @@
-import { getLevel, POINTS_PER_LEVEL } from '@domain/progress'
-import type { Stat } from '@domain/records'
 import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { getLevel, POINTS_PER_LEVEL } from '@domain/progress'
+import type { Stat } from '@domain/records'
 import { Text } from '../text/Text'
 import { useStatNames } from '../text/useStatNames'
 

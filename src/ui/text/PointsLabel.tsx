@@ -1,5 +1,5 @@
-import type { Stat } from '@domain/records'
 import type { ReactElement } from 'react'
+import type { Stat } from '@domain/records'
 import { Text } from './Text'
 import { useStatNames } from './useStatNames'
 

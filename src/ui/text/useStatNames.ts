@@ -1,5 +1,5 @@
-import type { Stat } from '@domain/records'
 import { useLingui } from '@lingui/react/macro'
+import type { Stat } from '@domain/records'
 
 export function useStatNames(): Record<Stat, string> {
   const { t } = useLingui()
