@@ -1,2 +1,4 @@
-export * from './ui/SignInSheet'
 export * from './ui/AccountProblemSheet'
+export * from './ui/AccountSettings'
+export * from './ui/DeleteAccountRow'
+export * from './ui/SignInSheet'

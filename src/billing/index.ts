@@ -1,3 +1,6 @@
-export * from './ui/PaywallScreen'
+export * from './ui/AccessPanel'
 export * from './ui/EntitlementRefresher'
 export * from './ui/FullAccessNotice'
+export * from './ui/PaywallScreen'
+export * from './ui/RestorePurchaseRow'
+export * from './ui/useOpenUrl'
