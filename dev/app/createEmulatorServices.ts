@@ -1,15 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { connectAuthEmulator } from 'firebase/auth'
-import { connectFirestoreEmulator } from 'firebase/firestore/lite'
-import { connectFunctionsEmulator } from 'firebase/functions'
 import { AppError } from '@domain/errors'
 import type { Authentication, Backend } from '@/services'
 import { callFunction } from '@/services/firebase/callFunction'
 import { createFirebaseAuthentication } from '@/services/firebase/createFirebaseAuthentication'
 import { createFirebaseBackend } from '@/services/firebase/createFirebaseBackend'
-import { createFirebaseConnection } from '@/services/firebase/createFirebaseConnection'
 import type { DevCallables, ServerControls } from '../functions/devProtocol'
-import { ports, PROJECT_ID } from '../ports'
+import { connectEmulators } from './connectEmulators'
 import { controlsStore } from './controlsStore'
 import type { PlatformServices } from './PlatformServices'
 
@@ -43,16 +39,7 @@ export function createEmulatorServices({
   emulatorHost: host,
   createPersistence,
 }: PlatformServices): EmulatorServices {
-  const connection = createFirebaseConnection({
-    firebaseOptions: { apiKey: 'demo-key', appId: 'demo-app', projectId: PROJECT_ID },
-    storage: AsyncStorage,
-    createPersistence,
-    configureClients({ auth, firestore, functions }) {
-      connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true })
-      connectFirestoreEmulator(firestore, host, ports.firestore)
-      connectFunctionsEmulator(functions, host, ports.functions)
-    },
-  })
+  const connection = connectEmulators({ host, storage: AsyncStorage, createPersistence })
   const authentication = createFirebaseAuthentication(connection)
   const backend = createFirebaseBackend(connection)
 

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants'
 import { getReactNativePersistence } from 'firebase/auth'
+import { registerAndroidWidget } from '@/services/native/androidWidget'
 import { createAccelerometerTilt } from '@/services/native/createAccelerometerTilt'
 import { createDeviceLinks } from '@/services/native/createDeviceLinks'
 import { createFileSharing } from '@/services/native/createFileSharing'
@@ -8,6 +9,8 @@ import { createWidgetStorage } from '@/services/native/createWidgetStorage'
 import { NativeTimePicker } from '@/services/native/NativeTimePicker'
 import { LOOPBACK_HOST } from '../ports'
 import type { PlatformServices } from './PlatformServices'
+
+registerAndroidWidget()
 
 export function createPlatformServices(): PlatformServices {
   return {

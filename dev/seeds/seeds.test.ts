@@ -72,7 +72,9 @@ it('when lastChapter is built, has open tasks and no chapter after them', async 
 it('when day120 is built, has finished books and chat, and owes no reply', async () => {
   const { allRecords } = await buildSeed('day120')
 
-  expect(allRecords.filter((record) => record.type === 'plan' && record.finishedOn)).toHaveLength(10)
+  expect(allRecords.filter((record) => record.type === 'plan' && record.finishedOn)).toHaveLength(
+    10,
+  )
   expect(allRecords).toContainEqual(expect.objectContaining({ kind: 'chat', role: 'mentor' }))
   expect(allRecords).not.toContainEqual(expect.objectContaining({ replyStatus: 'pending' }))
 })
