@@ -62,7 +62,7 @@ const styles = StyleSheet.create((theme) => ({
     padding: theme.space.xxs,
     borderRadius: theme.cornerRadius.md - SEGMENT_INSET,
     ...(isSelected && {
-      backgroundColor: theme.color.surface.raised,
+      backgroundColor: theme.color.control.segment,
       boxShadow: theme.shadow.control,
     }),
   }),

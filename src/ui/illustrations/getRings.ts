@@ -26,7 +26,7 @@ export interface RingOptions {
 }
 
 /** A seed whose rings are close to round, which suits a ring around an icon or a number. */
-export const DEFAULT_SEED = 'contour-25'
+export const DEFAULT_SEED = 'contour-2'
 
 const FULL_TURN = 2 * Math.PI
 const MAX_RADIUS_SCALE = ringTokens.harmonics.reduce((sum, { amplitude }) => sum + amplitude, 1)

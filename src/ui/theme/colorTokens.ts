@@ -26,6 +26,7 @@ const light = {
     accent: palette.orange[600],
     onInverse: palette.orange[50],
     selection: palette.orange[500],
+    segment: palette.neutral[0],
     thumb: palette.neutral[0],
   },
   stroke: {
@@ -72,6 +73,7 @@ const evening: ColorTokens = {
     accent: palette.orange[700],
     onInverse: palette.orange[50],
     selection: palette.orange[500],
+    segment: palette.warmNeutral[0],
     thumb: palette.neutral[0],
   },
   stroke: {
@@ -114,6 +116,7 @@ const dark: ColorTokens = {
     accent: palette.orange[400],
     onInverse: palette.orange[50],
     selection: palette.orange[500],
+    segment: palette.darkNeutral[700],
     thumb: palette.neutral[0],
   },
   stroke: {
