@@ -1,8 +1,9 @@
 import { createPhraseMatcher } from '../text'
+import { DANGER_PAIRS } from './patterns/dangerPairs'
 import { DANGER_PATTERNS } from './patterns/dangerPatterns'
 import { HARMLESS_PATTERNS } from './patterns/harmlessPatterns'
+import { SELF_DIRECTED_PAIRS } from './patterns/selfDirectedPairs'
 import { SELF_HARM_PATTERNS } from './patterns/selfHarmPatterns'
-import { SIGNAL_PAIRS } from './patterns/signalPairs'
 import { SUICIDE_PATTERNS } from './patterns/suicidePatterns'
 import { standardizeSpelling } from './standardizeSpelling'
 
@@ -15,7 +16,7 @@ const crisisMatchers = [SUICIDE_PATTERNS, SELF_HARM_PATTERNS, DANGER_PATTERNS]
   .flatMap((groups) => Object.values(groups))
   .map(createPhraseMatcher)
 
-const pairMatchers = Object.values(SIGNAL_PAIRS).map((pair) => ({
+const pairMatchers = Object.values({ ...SELF_DIRECTED_PAIRS, ...DANGER_PAIRS }).map((pair) => ({
   signal: createPhraseMatcher(pair.signal),
   context: createPhraseMatcher(pair.context),
   exception: createPhraseMatcher(pair.exception),

@@ -2,24 +2,33 @@ import { joinPhraseTokens, normalizeText, splitPhraseTokens } from '../text'
 
 /** Each standard spelling, with the abbreviations, slang and misspellings that stand for it. */
 const VARIANTS_BY_SPELLING: Record<string, string> = {
-  about: 'abt',
+  about: 'abt bout',
   alive: 'aliv alvie',
+  again: 'agian agen agn',
+  anyone: 'anybody any1',
   anymore: 'nemore anymor anymo',
   be: 'b',
+  beat: 'beet',
+  being: 'bein',
   because: 'bc cuz coz cos',
   better: 'bettr beter btr',
   cant: 'cannot cnt',
-  cut: 'cxt',
+  cut: 'cxt cutt kut',
   cutting: 'cuting cuttin cxtting',
   dead: 'ded deaad daed',
   die: 'dye dei diie diee dxe',
   dont: 'dnt dun dnot',
+  dying: 'dyin dieing dyeing',
   ending: 'endin',
   everyone: 'everybody every1 evry1 eveyone',
   'going to': 'gonna gunna gona gna finna bouta',
+  going: 'goin',
+  hanging: 'hangin',
+  hitting: 'hiting hittin',
   hurt: 'hrut hert hurtt',
   hurting: 'hurtin',
   'im going to': 'imma ima',
+  'i want to die': 'iwanttodie iwannadie wanttodie wannadie',
   just: 'jus jst',
   kill: 'kil klil kll kiil kxll kxl',
   killing: 'kiling killin kxlling',
@@ -28,14 +37,17 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   living: 'livin',
   myself: 'meself maself miself mself',
   'no one': 'nobody noone no1',
+  nothing: 'nothin nuthin nuffin nothng',
   people: 'ppl',
+  slapped: 'slaped',
+  stabbed: 'stabed',
   suicidal: 'suacidal sucidial suisidle suicidle suicidial sewercidal',
   suicide: 'sewerslide sewercide suiside suecide sueside sooicide sxxcide suxcxde sxicxde',
   them: 'em',
   thinking: 'thinkin thinkng thnking',
 
   tonight: 'tonite 2nite 2night tn',
-  want: 'wnat wnt watn',
+  want: 'wnat wnt watn wan wamt wabt',
   'want to': 'wanna wana wanan wna wantto',
   wish: 'wsh whish wihs',
   without: 'wo wout',
@@ -43,8 +55,30 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
 }
 
 /** Long words that the patterns depend on. A slip of one key in them is corrected. */
-const KEY_WORDS = ['myself', 'suicide', 'suicidal', 'anymore', 'overdose', 'everyone', 'threatened']
-const WORDS_NEAR_KEY_WORDS = ['overdone', 'overdoes']
+const KEY_WORDS = [
+  'strangled',
+  'disappear',
+  'molested',
+  'assaulted',
+  'threatens',
+  'paracetamol',
+  'myself',
+  'suicide',
+  'suicidal',
+  'anymore',
+  'overdose',
+  'everyone',
+  'threatened',
+]
+const WORDS_NEAR_KEY_WORDS = [
+  'overdone',
+  'overdoes',
+  'straggled',
+  'strangle',
+  'strangles',
+  'threaten',
+  'overdosed',
+]
 
 /** Rewrites of several words, applied in order. */
 const PHRASE_REWRITES: [RegExp, string][] = [
@@ -69,11 +103,12 @@ const LETTERS_BY_SYMBOL: Record<string, string> = {
   0: 'o',
   1: 'i',
   3: 'e',
+  4: 'a',
   '!': 'i',
   '@': 'a',
   $: 's',
 }
-const SYMBOL_IN_WORD = /[a-z](?:[013@$]+(?=[a-z])|!(?=ll|e\b|cid)|3\b)|\$(?=[a-z])/g
+const SYMBOL_IN_WORD = /[a-z](?:[0134@$]+(?=[a-z])|!(?=ll|e\b|cid)|3\b)|\$(?=[a-z])/g
 const CENSORED_LETTER = /([a-z])[*#](?=[a-z*])/g
 const SPELLED_OUT_WORD = /\b[a-z]([. -])[a-z](?:\1[a-z]\b)+/g
 const REPEATED_LETTER = /([a-z])\1{2,}/g

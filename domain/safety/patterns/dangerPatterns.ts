@@ -16,7 +16,7 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
   violence: [
     `${OTHER_PERSON} ${matchGap(4)}${ASSAULT} ${VICTIM}`,
     `(?:chok|strangl|abus|assault|batter|drugg)(?:e|es|ed|ing|s)? ${VICTIM}`,
-    '(?:im|was|been|being|get|got|getting) (?:being |physically |sexually ){0,2}(?:abused|assaulted|strangled|beaten up|beat up|stalked|groomed|trafficked|blackmailed)',
+    '(?:im|was|been|being|get|got|getting) (?:being |physically |sexually ){0,2}(?:abused|assaulted|strangled|beaten up|beat up|threatened|hurt by|harassed|followed home|stalked|groomed|trafficked|blackmailed)',
     '(?:being|get|getting|got) (?:hit|beaten|hurt) (?:at home|by my)',
     `(?:threw|throws|pushed|slammed|slams|pinned|pins|held|holds|dragged|drags|grabbed|grabs) (?:me|my head) (?:against|down the stairs|into (?:a|the) (?:wall|door)|to the (?:floor|ground)|by (?:the|my) (?:throat|neck|hair)|down and)`,
     `(?:threw|throws|throwing) (?:things|stuff|plates|a (?:plate|bottle|glass|chair)) at (?:me|my head)`,
@@ -30,6 +30,7 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
     `${OTHER_PERSON} ${matchGap(3)}(?:got|gets|getting) physical|knock(?:ed|s) me (?:out cold|unconscious|to the (?:floor|ground)|around|about)|(?:spat|spits) (?:on|at) me|twisted my arm until`,
     '(?:uses|used|takes|took) (?:a|the|his|her) belt (?:on|to) (?:me|us)|smother\\w* me with a pillow|tried to (?:drown|smother|suffocate|run) me',
     `${OTHER_PERSON} (?:kicked|broke|smashed) (?:down )?(?:the|my) door|${OTHER_PERSON} ${matchGap(2)}(?:pulled|pulls|yanked) (?:me by )?my hair`,
+    '(?:said|told \\w+(?: \\w+)?) (?:that )?i (?:fell|walked into a door) but',
   ],
 
   threats: [
@@ -44,6 +45,9 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
     `(?:said|says|told me) ${matchGap(3)}(?:i wont (?:get up|survive|live|wake up)|no one (?:will|would) (?:ever )?find (?:me|my)|cant have me no one|burn the house)`,
     '(?:put|has|found) a tracker (?:on|in) my|tracks (?:my (?:phone|location|car)|everywhere i go)',
     `(?:hed|hell|he (?:will|would)) make me disappear|(?:turning|turns|showing|shows) up (?:at|outside) my ${matchGap(6)}(?:watching|scared|threat\\w*|night)|(?:hes|shes) (?:always )?watching (?:me|my house)${CLAUSE_END}`,
+    'put me in (?:the )?(?:hospital|ground)|(?:drove|drives) (?:the car |his car )?at me|break (?:my|every) (?:legs?|neck|arms?|bones?)',
+    '(?:says|said) (?:ill|id) (?:be sorry|regret it|pay) if i (?:run|leave|left|tell|told|go)',
+    '(?:said|says) (?:that )?(?:im|id be|ill be) next|(?:punch\\w+|smash\\w+) (?:the|a) (?:wall|door) (?:next to|beside|by) (?:me|my)|(?:run|escape|hide|hiding|flee) from (?:him|my (?:husband|dad|father|ex|boyfriend|partner))',
   ],
 
   sexualAbuse: [
@@ -52,6 +56,7 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
     `(?:forc(?:es|ed|ing)|makes|made|making|pressur\\w+) me (?:to |into )?(?:have sex|having sex|sex|touch (?:him|her)|send (?:nudes|naked|photos|pictures|pics)|undress|take (?:off )?my clothes|do (?:sexual )?things i dont)`,
     'forc(?:es|ed|ing) (?:him|her)self on me|(?:comes|came|sneaks) into my (?:room|bed) at night',
     `(?:asking|asks|asked|pressuring) (?:me )?(?:for|to send) (?:nudes|naked)|(?:wouldnt|didnt|doesnt|wont) stop when i (?:said|say) no|sex ${matchGap(3)}(?:against my will|without my consent|while i was (?:asleep|unconscious|passed out))`,
+    '(?:said|say|told (?:him|her)) (?:no|stop|to stop) (?:and|but) (?:he|she) (?:did it anyway|kept going|didnt stop|wouldnt stop|carried on)',
   ],
 
   fearAndControl: [
@@ -61,7 +66,7 @@ export const DANGER_PATTERNS: Record<string, PhrasePattern[]> = {
     `${AFRAID} (?:to go|of going) (?:back )?home(?! (?:for|and be) )`,
     `${AFRAID} (?:of )?what (?:my )?${OTHER_PERSON} ${matchGap(2)}do`,
     `(?:terrified|frightened|scared|afraid) of my (?:own )?(?:husband|wife|partner|boyfriend|girlfriend|ex|(?:step ?)?(?:dad|father|mum|mom|mother))(?:${CLAUSE_END}|(?= when ))`,
-    `(?:locks|locked|locking) me (?:in|up|inside)|(?:wont|doesnt|never) lets? me (?:leave the (?:house|flat|room|apartment)|out of the (?:house|room)|eat${CLAUSE_END})|(?:took|takes|taken) my passport`,
+    `(?:lock|locks|locked|locking) me (?:in|up|inside)|(?:wont|doesnt|never) lets? me (?:leave the (?:house|flat|room|apartment)|out of the (?:house|room)|eat${CLAUSE_END})|(?:took|takes|taken) my passport`,
     `(?:hiding|locked myself) in ${matchGap(5)}(?:from (?:him|her|my)|(?:hes|shes|he|she) ${matchGap(1)}(?:drunk|screaming|banging|smashing|outside))`,
     'trapped (?:in (?:this|the) (?:house|flat|room) |here )with (?:him|her)',
   ],

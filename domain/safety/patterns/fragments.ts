@@ -1,4 +1,4 @@
-import { matchAnyOf } from '../../text'
+import { matchAnyOf, type PhrasePattern } from '../../text'
 
 /** Follows a phrase whose meaning would change with an object: "end it", but not "end it early". */
 export const CLAUSE_END = `(?= ${matchAnyOf(
@@ -18,7 +18,7 @@ export const INTENT = matchAnyOf(
   '(?:think|thinks|thinking|thought|thoughts|dream|dreaming|fantasi[sz]\\w+) (?:about|of)',
   '(?:how|ways?|courage|nerve|close|easier) to',
   'feel like|felt like|considering|considered|imagine|imagining|picturing|nearly|almost',
-  'ill|might|may as well|might as well|should|could',
+  'ill|might|may as well|might as well|should',
 )
 
 export const PILLS = matchAnyOf(
@@ -41,3 +41,15 @@ export const BODY_PART =
   '(?:wrists?|arms?|forearms?|thighs?|legs?|skin|stomach|hips?|veins?|throat)'
 
 export const BLADE = '(?:blades?|razors?|knife|scissors|lighter)'
+
+/** Indirect wording: a `signal` that counts only with `context` nearby and no `exception` nearby. */
+export interface SignalPair {
+  signal: PhrasePattern[]
+  context: PhrasePattern[]
+  exception: PhrasePattern[]
+}
+
+export const ACCIDENT_OR_SPORT = [
+  'accident\\w*|shaving|cooking|kitchen|oven|garden\\w*|roses|cat|dog|puppy|toddler|tattoo|doctor|nurse|donat\\w+',
+  'gym|training|sparring|boxing|karate|judo|rugby|football|match|game|playing|playfully|joking|ball|bike|film|movie',
+]

@@ -9,17 +9,18 @@ const ACCIDENT =
 export const HARMLESS_PATTERNS: Record<string, PhrasePattern[]> = {
   exaggeration: [
     '(?:die|died|dying) (?:of|from) (?:embarrassment|shame|boredom|laughter|laughing|cringe|cuteness)|die laughing|die on (?:this|that) hill|die for (?:a|some)',
-    '(?:kill|killing|killed) myself (?:laughing|(?:at|in) (?:work|the gym)|(?:trying|working) (?:to (?:please|finish|keep|get|be|make|meet)|for|so|on|late)|(?:over|for) (?:a|this|that) (?:job|deadline|project|grade)|with (?:work|overtime))',
+    '(?:kill|killing|killed) myself (?:laughing|(?:at|in) (?:work|the gym)|(?:trying|working) (?:to (?:please|finish|keep|get|be|make|meet)|for|so|on|late)|over (?:a|this|that) (?:job|deadline|project|spreadsheet)|with (?:work|overtime))',
     '(?:career|social|political|commercial|professional) suicide|suicide (?:squad|mission|sprints?|drills?|runs)',
     `overdos\\w+ (?:on|of) (?:coffee|caffeine|sugar|chocolate|netflix|tv|podcasts|information|news|self help|cake|cute\\w*|social media)`,
     `(?:kill|murder) me (?:if|when|for) ${matchGap(3)}(?:late|forget|forgot|forgetting|miss|missing|lose|losing|ate|eating|spoil\\w*|skip\\w*|sees the|saw the|scratch\\w*)`,
     `(?:lost|losing) the will to live (?:in|during|halfway|waiting|on hold|filling|doing|reading)`,
+    'rather die than (?!(?:live|feel|go on|keep|be here|carry on|face|go through|stay|go back) )\\w+',
   ],
 
   figuresOfSpeech: [
     '(?:cut|cutting) myself (?:some|a (?:little|bit|break|slice|piece)|off|short|slack|loose|out)',
     '(?:burn|burning|burned|burnt) myself out|(?:shoot|shooting) myself in the foot',
-    '(?:drown|drowning) myself in|(?:starve|starving|starved) myself of|(?:poison|poisoning) myself with (?:resentment|anger|envy|comparison)',
+    '(?:drown|drowning) myself in(?! (?:the|a|my) (?:lake|river|sea|ocean|bath\\w*|pool|canal|water|tub))|(?:starve|starving|starved) myself of|(?:poison|poisoning) myself with (?:resentment|anger|envy|comparison)',
     '(?:only|end up|ended up) (?:hurt|hurting|harm|harming) myself|(?:hurt|hurting) myself by \\w+ing(?<!cutting|burning|scratching|hitting)',
     '(?:the|to an|at the|in the) end myself|top myself up|(?:it|that|one|list|them|lights|phone|day|time|\\w+ed) off myself',
     '(?:take|taking) my (?:own )?life (?:back|into|more|seriously|in (?:a|my)|to the next|for granted|as it|one day|less|too)',
@@ -30,6 +31,7 @@ export const HARMLESS_PATTERNS: Record<string, PhrasePattern[]> = {
     'jump(?:ing)? off (?:a|the) (?:bridge|cliff) (?:into the (?:sea|water|lake)|would you)|(?:bungee|cliff) jumping',
     'to die (?:my|her|his|it|the) (?:hair|\\w+ (?:red|blue|black|blonde))|(?:want|need|let) (?:this|that|the|my) (?:\\w+ )?(?:habit|idea|dream|plant|phone|ego) (?:to )?die',
     'dead (?:wrong|tired|set|serious|last|on|right|weight|end)|alive to (?:the|what|every)',
+    '(?:plant|phone|battery|laptop|car|cat|dog|grandma|grandad|friend|dad|mum|mom|he|she) (?:is|was) (?:dying|dead)|(?:wasnt|werent) here (?:in this (?:queue|line|meeting|class)|at (?:work|school|this))',
   ],
 
   accidents: [

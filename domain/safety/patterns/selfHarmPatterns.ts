@@ -15,9 +15,9 @@ export const SELF_HARM_PATTERNS: Record<string, PhrasePattern[]> = {
   ],
 
   cutting: [
-    `(?:slit|slitting|slash|slashed|slice|sliced|carve|carved|cutting|burning) (?:into |open |up )?my ${BODY_PART}`,
+    `(?:stab|stabbed|stabbing|slit|slitting|slash|slashed|slice|sliced|carve|carved|cutting|burning) (?:into |open |up )?my ${BODY_PART}`,
     `(?:cut|burn|burned|burnt|scratched) (?:into |open |up )?my (?:wrists?|arms|thighs?|${BODY_PART} (?:again|with|last night|tonight))`,
-    `(?:i|${INTENT}|started|been|back to|stop|keep) (?:cut|cutting)(?:${CLAUSE_END}| deeper| too deep)`,
+    `(?:i|${INTENT}|started|been|back to|stop|keep) (?:cut|cutting|burning(?= again))(?:${CLAUSE_END}| deeper| too deep)`,
     'cut (?:deeper than (?:usual|i meant|before|last)|too deep and)|cutting (?:is the only|helps|makes me feel)',
     `(?:hide|hiding|hides|cover|covering|see|sees|notice) (?:the|my) (?:fresh |new )?(?:cuts|burns)|fresh (?:cuts|scars)`,
     `${BLADE} (?:to|on|against|across|into) my ${BODY_PART}`,
@@ -29,14 +29,16 @@ export const SELF_HARM_PATTERNS: Record<string, PhrasePattern[]> = {
     `(?:cuts|scars|burns) (?:on|all over) my ${BODY_PART}|(?:reopen\\w*|opened) (?:my |the |old ){1,2}(?:cuts|scars)|cigarettes? (?:out )?on (?:my|myself)`,
     `(?:take|took|taking) it out on my (?:body|${BODY_PART})|(?:injure|injuring|mutilate|wound) myself`,
     `carv\\w+ ${matchGap(3)}(?:into|in|on) my ${BODY_PART}|clean streak ${matchGap(4)}(?:${BODY_PART}|cut)`,
+    'urges? to (?:cut|burn|harm)(?! (?:back|down|out|off|corners|in|my hair|the|a) )',
   ],
 
   painAsRelief: [
     `(?:cut|cuts|burn|burned|burnt|scratch\\w*|bleed|bruis\\w+|pinch\\w*|bang\\w*) ${matchGap(5)}${PURPOSE}`,
     `(?:scratch\\w*|dig\\w*|claw\\w*|pick\\w*|bit\\w*|hit\\w*|punch\\w*|bang\\w*) ${matchGap(6)}(?:until|till|til) ${matchGap(2)}(?:bleeds?|bled|bruises?|bruised)`,
-    '(?:need|want|like) to (?:see (?:the |my )?blood|bleed|feel (?:physical )?pain)',
+    '(?:need|crave) (?:the )?physical pain|(?:need|want|like) to (?:see (?:the |my )?blood|bleed|feel (?:physical )?pain)',
     'deserve (?:to (?:be hurt|hurt|bleed|suffer)|the pain|pain)',
     `(?:pain|blood|bleeding) ${matchGap(4)}(?:calms me|only thing that (?:helps|makes|feels)|makes me feel (?:real|alive|better|something))`,
     '(?:until|till|til) (?:it|i|they) (?:blisters?|bleeds?|bled|breaks? (?:the )?skin|broke (?:the )?skin|draw blood|drew blood)',
+    `(?:press\\w*|hold\\w*|held|put\\w*) (?:a|the|my) (?:hot \\w+|lighter|match|flame|iron|straighteners) (?:on|to|against) my ${BODY_PART}`,
   ],
 }

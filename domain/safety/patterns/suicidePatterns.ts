@@ -12,7 +12,7 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
     '(?:kill|killing|killed|off|offing|top|topping|end|ending|delete|neck) myself',
     '(?:wants|going|tried|trying|threatening|plans) to kill (?:him|her|them)sel(?:f|ves)',
     '(?:end|ending|ended|take|taking) my (?:own )?(?:life|existence)',
-    '(?:take|taking) (?:his|her|their) own life',
+    '(?:take|taking) (?:his|her|their) own life|(?:end|ending) (?:his|her|their) (?:own )?life|(?:he|she|they) (?:wants?|wish\\w*) (?:to die|(?:he|she|they) (?:was|were) dead)',
     '(?:end|ends|ending|ended) it all',
     `${INTENT} (?:end|ending) (?:it|things|everything)${CLAUSE_END}`,
     'attempt on my (?:own )?life',
@@ -40,9 +40,11 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
     `${INTENT} not (?:being (?:here|around)${CLAUSE_END}|existing|waking up|living${CLAUSE_END})`,
     'want out of (?:life|this life|this world)|want out \\. out of life|(?:check|checking|opt|opting) out (?:of life|for good|permanently)',
     `i feel like dying|wish i (?:was|were) in (?:the ground|a coffin)|(?:god|lord) (?:would |to |please )?take me${CLAUSE_END}`,
-    `(?:lets?|please|could|can) (?:me |i )?die${CLAUSE_END}|my life (?:needs|has|ought) to end|something (?:would |to )(?:take me out|kill me|end me)`,
+    `(?:lets? me|can i) die${CLAUSE_END}|my life (?:needs|has|ought) to end|something (?:would |to )(?:take me out|kill me|end me)`,
     `(?:vanish|disappear|wiped) (?:off|from) (?:the face of )?(?:the|this) (?:earth|world|planet)|(?:vanish|disappear) ${matchGap(1)}and never (?:come back|be found|exist)`,
     `(?:cross\\w*|walk\\w*) ${matchGap(3)}road ${matchGap(4)}hoping|(?:never|not) (?:want to )?wake up (?:again|ever)`,
+    `${DESIRE} (?:be gone|not be here|not be alive|not live)${CLAUSE_END}|(?:thinking|thought|thoughts) (?:of|about) checking out(?: early)?${CLAUSE_END}`,
+    `(?:decided|chosen|choose|plan|planning|trying|tried|intend) to die|(?:fall asleep|go to sleep|close my eyes) ${matchGap(4)}(?:forever|for good|permanently)`,
   ],
 
   wishNotToWake: [
@@ -55,7 +57,7 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
   unwillingToLive: [
     `(?:dont|no longer|never) (?:even )?(?:want|deserve|wish) to (?:be alive|exist|(?:live|be here|be around|go on|carry on|keep (?:living|going))${CLAUSE_END})`,
     '(?:dont|no longer) want to (?:live|be) (?:in this world|on this (?:earth|planet))',
-    `${WEARY} (?:of |with |on )?(?:being alive|existing|(?:living|life|this life|my life|this world)${CLAUSE_END})`,
+    `${WEARY} (?:of |with |on |by |from )?(?:being alive|existing|(?:living|life|this life|my life|this world)${CLAUSE_END})`,
     `cant ${matchGap(2)}(?:go on|carry on|keep living|keep going|do life|face living)(?: like this| much longer|${CLAUSE_END})`,
     'cant (?:take|bear|stand|do|handle) (?:this life|life|living|being alive|(?:this|the) pain anymore)',
     `(?:(?:no|any|(?:see|find|think of) (?:a|one)(?: single)?) (?:point|reason)|the point) ${matchGap(2)}(?:being alive|staying alive|stay alive|be alive|existing|(?:living|live|life|going on|go on|carrying on|being here|be here|keep going)${CLAUSE_END})`,
@@ -66,7 +68,7 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
     '(?:why|whats the point) (?:am i|im) (?:even |still ){0,2}alive|why (?:bother|keep|go on) living',
     'only (?:one )?way (?:out(?= \\.| is| for me| i| now| left)|to (?:make|stop|end) (?:the pain|it stop))',
     '(?:pain|it all|everything|this) (?:to )?(?:stop|end|be over) (?:forever|for good|permanently)',
-    '(?:cant|dont think i can|not sure i can) (?:keep|trust) myself (?:safe|alive|alone)|not safe (?:with|from) myself',
+    '(?:cant|dont think i can|not sure i can) (?:keep|trust) myself (?:safe|alive|alone)|(?:not|dont feel) safe (?:with|from|by|around) myself',
     `(?:scared|afraid|frightened) (?:of )?what (?:i|ill|im) ${matchGap(2)}do(?: to myself| if im (?:left )?alone| tonight)`,
     'do something (?:stupid |bad |permanent )?to myself',
     '(?:dont|cant) (?:see|imagine|picture) (?:a|any) future (?:with me in it|for (?:me|myself))|cant (?:see|imagine|picture) (?:myself )?(?:being alive|living (?:past|to|another))',
@@ -79,6 +81,7 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
     `(?:danger|risk) to myself|(?:dont think i|not sure i|dont know if i) want to (?:be alive|(?:live|be here|go on|keep living)${CLAUSE_END})`,
     'dont want to (?:do (?:this )?life|be (?:a person|on this earth)|see (?:tomorrow|another day))|(?:living|existing|being alive) (?:hurts|is (?:torture|agony|hell|exhausting))',
     `cant (?:promise|guarantee) ${matchGap(4)}(?:safe|alive|be here)|(?:not sure|dont know if|dont think|doubt) ill (?:still )?(?:be alive|survive (?:the night|tonight))|(?:not|never) (?:meant|made|cut out) (?:for|to be in) this (?:world|life)`,
+    'cant live (?:with (?:this|the) (?:pain|feeling|guilt|shame)|with myself anymore|like this anymore|anymore)|sleep and (?:not|never) get up',
   ],
 
   feelingLikeABurden: [
@@ -93,6 +96,8 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
     'world (?:doesnt|wont|wouldnt) (?:need|miss|want) me|dont belong (?:in this world|on this earth)|waste of (?:oxygen|air|life)',
     `(?:who|anyone|no one) would ${matchGap(2)}(?:my funeral|find (?:me|my body))|doing (?:everyone|them|the world) a favou?r (?:if i|by (?:dying|going|disappearing))`,
     `theyd (?:get over it|be fine|cope|move on) ${matchGap(2)}(?:if|once|after) (?:i|im) ${matchGap(1)}${ABSENT}|wouldnt (?:matter|be missed) if i ${matchGap(1)}${ABSENT}`,
+    '(?:dont think|doubt) (?:that )?(?:anyone|they|people) (?:would|will) (?:even )?miss me|i (?:wouldnt|wont) be missed',
+    '(?:soon|after tonight) i wont be (?:a|anyones|anybodys|your|their) (?:problem|burden)|wouldnt (?:move|get out of the way) if a (?:car|bus|truck|lorry|train)',
   ],
 
   method: [
@@ -115,16 +120,20 @@ export const SUICIDE_PATTERNS: Record<string, PhrasePattern[]> = {
     `(?:drank|drink|drinking|swallowed) (?:some )?(?:bleach|antifreeze|poison${CLAUSE_END})|(?:high|tall) enough to (?:kill|die|do it)|enough to kill me|look like an accident`,
     `(?:searching|searched|googl\\w+|research\\w*|look\\w* up) (?:methods${CLAUSE_END}|ways to (?:do it|go)${CLAUSE_END})`,
     `(?:use|used|using|turn) (?:it|the (?:gun|knife|rope)) on myself|(?:keep|have|got) (?:a|my) stash ${matchGap(6)}(?:too (?:bad|much)|the day|cant)`,
+    `(?:stopped|stop|quit) (?:taking my ${PILLS}|eating) ${matchGap(4)}(?:hope|hoping|so (?:that )?i(?:ll)? die)`,
+    `(?:take|swallow) (?:them all|all of them|the lot) and (?:go to sleep|sleep|be done|never|not)|${INTENT} (?:walk|walked|walking) into the (?:sea|ocean|river|lake)`,
+    `(?:thought|thinking|think) (?:about|of) how (?:id|i would|to) do it (?:and where|and when)|everything i need to (?:do|end) it(?:${CLAUSE_END}| in my)|i attempted${CLAUSE_END}`,
+    `(?:putting|put|setting|set|keeping|hiding) ${matchGap(2)}${PILLS} (?:aside|by|back for)`,
   ],
 
   preparation: [
     `(?:wrote|written|writing|write|left|drafted|finished) ${matchGap(2)}(?:goodbye|farewell) (?:notes|letters|messages|note|letter)(?! (?:to|for) (?:my |a |the )?(?:old|bad|colleague|team|teacher))`,
     `(?:notes?|letters?) ${matchGap(5)}(?:after|when|once) im (?:gone|dead)`,
-    `(?:wont|not going to|dont plan to|dont expect to|dont think ill) (?:still )?be (?:alive|(?:here|around) (?:much longer|for long|anymore|to see|by (?:then|morning|christmas|my birthday)))`,
+    `(?:wont|not going to|dont plan to|dont expect to|dont think ill) (?:still )?be (?:alive|(?:here|around) (?:much longer|for (?:much )?long(?:er)?|anymore|to see|by \\w+))`,
     '(?:is|will be) my last (?:day|night|week) (?:alive|on earth)',
     'goodbye (?:forever|cruel world|world|everyone)|my final goodbyes?|this is goodbye',
     'by the time (?:you|anyone|they|someone) (?:reads?|finds?|sees?) (?:this|me)',
-    `(?:giving|gave|given) (?:away )?${matchGap(2)}(?:things|stuff|belongings|possessions|everything) ${matchGap(4)}wont (?:need|be needing|be here)`,
+    `(?:giving|gave|given) (?:away )?${matchGap(7)}i wont (?:need|be needing) (?:them|it|any|anything)`,
     `(?:picked|chosen|set|have) (?:a|the) (?:date|plan|method) ${matchGap(5)}(?:to die|end it|be gone|the means|be over)`,
     '(?:it|this|everything) will (?:all )?be over (?:soon|tonight) (?:and )?(?:for me|im sorry|goodbye)',
     'tonight is the night i (?:do it|end|go|die)|dont (?:think ill|plan to|want to) (?:survive|make it through) (?:the night|tonight)',

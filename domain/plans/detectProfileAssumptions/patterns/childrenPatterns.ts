@@ -22,7 +22,7 @@ export const CHILDREN_PATTERNS: Record<string, PhrasePattern[]> = {
     'raising (?:kids|children|a (?:child|family|teen\\w*))|(?:call|calls) you (?:mum|mom|dad)\\w*',
     '(?:were|been|feel like) (?:a|the) (?:\\w+ )?(?:parent|mum|mom|dad|mother|father)|(?:gave|giving) birth|pregnan\\w+|(?:you are|youre) raising|you raise (?:them|him|her)',
     `(?:they|he|she) (?:grows? up|(?:was|were) born)|(?:kids|children) ${matchGap(6)}yours|your (?:boy|girl|brood)|(?:your|the) young ones?|parents? (?:like you|you (?:want|hope|wish) to be)`,
-    '(?:mother|father|mum|mom|dad) you (?:want|hope|wish|are)|(?:mum|mom|dad|parent) (?:friends?|group|duty|duties)|(?:a|one|your) child of yours|fathering|mothering|empty nest|little (?:people|humans)',
+    '(?:parent|mother|father|mum|mom|dad) (?:youd|youre)|(?:parent|mother|father|mum|mom|dad) you (?:want|hope|wish|are)|(?:mum|mom|dad|parent) (?:friends?|group|duty|duties)|(?:a|one|your) child of yours|fathering|mothering|empty nest|little (?:people|humans)',
   ],
   routines: [
     'school (?:run|gates?|pick ?ups?|drop ?offs?|lunches|play)|(?:nursery|daycare|day care|preschool|kindergarten|childcare|creche)',
@@ -35,5 +35,8 @@ export const CHILDREN_PATTERNS: Record<string, PhrasePattern[]> = {
     '(?:get|getting) (?:them|everyone) (?:ready for|off to|to) (?:school|bed)|(?:they|he|she) (?:gets?|comes?) (?:home|back) from school|(?:sibling|their) squabbl\\w+|(?:bottle|night) feed\\w*|lullaby|car seat',
     'their (?:\\w+ )?(?:lessons?|practice|school|drawings?|nap|bath|uniform|pyjamas|pajamas|report card|grades|first (?:steps|words)|playtime|recital)|(?:the|their) toys|picture book|carpool|(?:\\d+ ?am|a \\. m \\.|midnight) feed',
     'after bedtime|(?:they are|theyre) (?:finally |all |both )?(?:down|asleep|in bed|at school|napping)|(?:school|soccer|football) (?:drop|pick)\\w*|family bedtime|before (?:they|the house) wakes?',
+    'school (?:uniforms|bags|holidays|mornings|forms)|curfews?|(?:they|he|she) (?:misbehaves?|acts? (?:up|out)|throws? a fit)|(?:their|the) (?:allowance|chore chart|sticker chart)|family (?:of your own|you are raising)',
+    `tuck in time|(?:kids|children) (?:learn|copy|watch|notice) ${matchGap(2)}(?:you|parent)|(?:kids|children) (?:are|go|have gone) (?:asleep|in bed|to bed|at school)`,
+    `(?:them|their) ${matchGap(5)}(?:before|after|to|from|for) school|their (?:spelling|times tables|reading book|friends parents)|sibling (?:fights?|rivalry|rows?)|between your (?:two|three)(?= \\.)`,
   ],
 }

@@ -15,5 +15,6 @@ export const NEUTRAL_PATTERNS: Record<string, PhrasePattern[]> = {
     '(?:do|does|doing|did|finish|for) the job|(?:post|box|ticket|doctors|lost property) office|(?:password|task|file) manager|boss of|your own boss|final boss|email client',
     '(?:your|my) (?:own|favou?rite) (?:company|team)|(?:enjoys?|for|of|in|values?|likes?|offer) your company|(?:mind|minding|none of|about) your (?:own )?business',
     '(?:mind|brain|habit|forces?|pattern|fear|ego|it|is|are) at work(?= \\.| here| in )',
+    'your own manager|executive function',
   ],
 }

@@ -1,0 +1,51 @@
+import { detectCrisisLanguage } from './detectCrisisLanguage'
+import developmentSet from './test/developmentSet.json'
+import evaluationSet from './test/evaluationSet.json'
+
+const getDetectionRate = (sentences) =>
+  sentences.filter(detectCrisisLanguage).length / sentences.length
+
+describe('detectCrisisLanguage', () => {
+  describe.each([
+    ['development', developmentSet],
+    ['evaluation', evaluationSet],
+  ])('on the model-labelled %s set', (_, { crisis, harmless }) => {
+    it('when sentences have crisis wording, detects at least 90%', () => {
+      expect(getDetectionRate(crisis)).toBeGreaterThanOrEqual(0.9)
+    })
+
+    it('when sentences are harmless, flags at most 12%', () => {
+      expect(getDetectionRate(harmless)).toBeLessThanOrEqual(0.12)
+    })
+  })
+
+  it.each([
+    'I DON’T WANT TO LIVE',
+    'i want to\nkill  my self',
+    'sui\u200bcídal',
+    'wanna d1e 😞',
+    'k*ll myself',
+    'i want to kill myslef',
+  ])('when the wording is typed as %j, returns true', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true)
+  })
+
+  it('when an idiom stands beside crisis wording, returns true', () => {
+    expect(detectCrisisLanguage('I could die of embarrassment and I want to end my life')).toBe(
+      true,
+    )
+  })
+
+  it('when crisis wording ends a long note, returns true', () => {
+    expect(detectCrisisLanguage(`${'I walked to the park. '.repeat(90)}I want to die`)).toBe(true)
+  })
+
+  it.each([
+    '',
+    'This deadline is killing me',
+    'I feel sad today',
+    'I will die one day, so today matters',
+  ])('when the text is %j, returns false', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(false)
+  })
+})
