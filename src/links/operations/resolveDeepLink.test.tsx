@@ -10,7 +10,10 @@ const resolveLink = (link) => device.read((reader) => resolveDeepLink(reader, li
 const createTaskLink = (taskId) => ({ type: 'task', taskId })
 
 async function sealWithDoTask() {
-  await device.run({ type: 'completeTask', payload: { taskId: 'task:book:1:2', date: '2027-03-01' } })
+  await device.run({
+    type: 'completeTask',
+    payload: { taskId: 'task:book:1:2', date: '2027-03-01' },
+  })
   await sealToday(device)
 }
 
@@ -45,7 +48,9 @@ test.each(['task:book:1:1', 'task:book:2:1'])(
 test('when the day is sealed and the task is done, keeps the link', async () => {
   await sealWithDoTask()
 
-  expect(await resolveLink(createTaskLink('task:book:1:2'))).toEqual(createTaskLink('task:book:1:2'))
+  expect(await resolveLink(createTaskLink('task:book:1:2'))).toEqual(
+    createTaskLink('task:book:1:2'),
+  )
 })
 
 test('when AI replies are off, a chat link returns Today', async () => {

@@ -12,5 +12,8 @@ test('when an unfinished call is aborted, only the next call leaves reminders', 
   await replaceReminders(service, createReminders('New'), new AbortController().signal)
   await firstCall
 
-  expect(service.getScheduledReminders().map(({ text }) => text)).toEqual(['New\nBody', 'New\nBody'])
+  expect(service.getScheduledReminders().map(({ text }) => text)).toEqual([
+    'New\nBody',
+    'New\nBody',
+  ])
 })
