@@ -1,1 +1,6 @@
+export * from './countFinishedChapters'
+export * from './operations/listPlans'
+export * from './ui/BookRow'
 export * from './ui/BookSearchScreen'
+export * from './ui/useOpenBook'
+export * from './ui/YourBooksSheet'

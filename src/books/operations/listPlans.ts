@@ -1,0 +1,32 @@
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import type { Plan } from '@domain/records'
+import { listRecords } from '@/data'
+import { type LocalReader, readLocal, type Session } from '@/session'
+
+/** In display order. */
+const PLAN_STATES = ['active', 'generating', 'failed', 'stopped', 'finished'] as const
+
+export type PlanState = (typeof PLAN_STATES)[number]
+
+export function getPlanState(plan: Plan): PlanState {
+  if (plan.status !== 'ready') return plan.status
+  if (plan.finishedOn !== null) return 'finished'
+  return plan.stoppedAt === null ? 'active' : 'stopped'
+}
+
+/** Returns every plan, by state and then most recently worked on first. */
+export async function listPlans({ connection }: LocalReader): Promise<Plan[]> {
+  const getRank = (plan: Plan): number => PLAN_STATES.indexOf(getPlanState(plan))
+  const getTime = (plan: Plan): number => Date.parse(plan.lastWorkedAt ?? plan.createdAt)
+  return (await listRecords(connection, 'plan')).sort(
+    (plan, other) => getRank(plan) - getRank(other) || getTime(other) - getTime(plan),
+  )
+}
+
+export function plansQuery(session: Session): UseQueryOptions<Plan[]> {
+  return queryOptions<Plan[]>({
+    queryKey: ['books', 'plans'],
+    queryFn: () => readLocal(session, listPlans),
+    meta: { recordTypes: ['plan'] },
+  })
+}
