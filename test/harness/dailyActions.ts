@@ -1,9 +1,12 @@
+import { eq } from 'drizzle-orm'
 import { getChapterAllowance } from '@domain/access'
 import { addDays, getUtcOffsetMinutes } from '@domain/calendar'
 import type { Action } from '@domain/commands'
+import type { NoteTarget } from '@domain/notes'
 import { getStreakStatus } from '@domain/progress'
-import { getProgress, getStreak } from '@domain/records'
+import { getProgress, getStreak, type Note, type RecordType } from '@domain/records'
 import { getAgenda } from '@domain/today'
+import { recordsTable } from '@/data'
 import { dispatch } from '@/session'
 import type { TestDevice } from './createTestDevice'
 
@@ -58,4 +61,25 @@ export async function sealDates(device: TestDevice, firstDate: string, lastDate:
     await sealToday(device)
   }
   await device.session.sync.synchronize()
+}
+
+/** Saves a note about `target` and returns it as stored. */
+export async function writeNote(device: TestDevice, target: NoteTarget, text: string) {
+  await dispatch(device.session, ({ date }) => [
+    { type: 'saveNote', payload: { target, text, date } },
+  ])
+  const note = (await listNotes(device)).find((item) => item.text === text.trim())
+  if (!note) throw new Error('The note was not stored')
+  return note
+}
+
+export function listNotes(device: TestDevice) {
+  return device.read(async ({ connection }) => {
+    const rows = await connection.select().from(recordsTable).where(eq(recordsTable.type, 'note'))
+    return rows.map((row) => row.data as Note)
+  })
+}
+
+export function readRecord<Type extends RecordType>(device: TestDevice, type: Type, id: string) {
+  return device.read(({ records }) => records.get(type, id))
 }
