@@ -1,2 +1,3 @@
 export * from './AppRoot'
+export * from './SessionProvider'
 export * from './SessionRoot'

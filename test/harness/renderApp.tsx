@@ -1,10 +1,11 @@
+import '@/ui/configureStyleSheet'
 import { act, render } from '@testing-library/react-native'
 import { App } from '@/App'
 import { AppProviders } from '@/AppProviders'
-import { SessionRoot } from '@/navigation'
+import { SessionProvider, SessionRoot } from '@/navigation'
 import type { StackRoutes } from '@/routes'
 import type { Services } from '@/services'
-import { createSessionStore, SessionProvider } from '@/session'
+import { createSessionStore } from '@/session'
 import type { TestDevice } from './createTestDevice'
 
 /** Lets pending SQLite reads and the renders that follow them finish. */

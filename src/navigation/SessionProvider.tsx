@@ -1,9 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { type ReactElement, type ReactNode, Suspense, useEffect } from 'react'
 import { AppState } from 'react-native'
-import { SessionContext } from './contexts'
-import { refreshQueries } from './queryClient'
-import type { Session } from './Session'
+import { refreshQueries, type Session, SessionContext } from '@/session'
 
 interface SessionProviderProps {
   session: Session
