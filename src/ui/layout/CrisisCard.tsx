@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
-import { useLocales } from 'expo-localization'
+import { getLocales } from 'expo-localization'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
@@ -16,7 +16,7 @@ import { Notice } from './Notice'
 export function CrisisCard(): ReactElement {
   const { t } = useLingui()
   const { links } = useServices()
-  const regionCode = useLocales()[0].regionCode ?? ''
+  const regionCode = getLocales()[0].regionCode ?? ''
   const helpline = getHelpline(regionCode)
   const displayNumber = helpline?.displayNumber ?? ''
   const [failedAddress, setFailedAddress] = useState<string | null>(null)
