@@ -1,9 +1,9 @@
 import path from 'node:path'
 import type { Page } from '@playwright/test'
+import type { ThemeName } from '@/ui'
+import { setThemeOverride } from './devControls'
 import { emulateScreen, SMALL_SCREEN, STANDARD_SCREEN } from './phone'
 import { scaleText } from './scaleText'
-
-type ThemeName = 'light' | 'evening' | 'dark'
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots')
 const THEME_NAMES = (process.env.SCREENSHOT_THEMES ?? 'light,evening,dark').split(
@@ -16,10 +16,6 @@ interface CaptureOptions {
   small?: boolean
   /** Also writes `screenshots/large-text/<name>.png`, at twice the font size in the light theme. */
   largeText?: boolean
-}
-
-function setThemeOverride(page: Page, themeName: ThemeName | null): Promise<void> {
-  return page.evaluate((name) => window.heartwoodDev.setThemeOverride(name), themeName)
 }
 
 async function writeScreenshot(page: Page, directoryName: string, name: string): Promise<void> {
