@@ -1,9 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants'
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz'
+import { lightFormat } from 'date-fns/lightFormat'
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime'
+import { toZonedTime } from 'date-fns-tz/toZonedTime'
 import { addDays } from './dateArithmetic'
 
 export const RELEASE_TIME = '05:00'
 const EVENING_START_TIME = '18:00'
+
+// date-fns-tz's own `formatInTimeZone` would add the whole of date-fns to the app's bundle.
+function formatInTimeZone(timestamp: Date, timeZone: string, pattern: string): string {
+  return lightFormat(toZonedTime(timestamp, timeZone), pattern)
+}
 
 export function getLocalDate(timestamp: Date, timeZone: string): string {
   return formatInTimeZone(timestamp, timeZone, 'yyyy-MM-dd')
