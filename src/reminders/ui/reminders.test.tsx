@@ -1,3 +1,4 @@
+import '@/ui/configureStyleSheet'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { SYSTEM_SETTINGS_URL } from '@dev/fakes/createFakeLinks'
