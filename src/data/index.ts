@@ -1,4 +1,4 @@
-export { SEAL_NOTES_PARENT_ID } from './getIndexColumns'
+export { getSearchText, SEAL_NOTES_PARENT_ID } from './getIndexColumns'
 export * from './localValues'
 export * from './openDatabase'
 export * from './records'

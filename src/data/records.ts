@@ -36,6 +36,7 @@ export async function writeRecords(
         type: sql`excluded.type`,
         parentId: sql`excluded.parent_id`,
         sortKey: sql`excluded.sort_key`,
+        timelineKey: sql`excluded.timeline_key`,
         searchText: sql`excluded.search_text`,
         isReplyPending: sql`excluded.is_reply_pending`,
         isDirty: sql`excluded.is_dirty`,

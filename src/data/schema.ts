@@ -11,6 +11,8 @@ export const recordsTable = sqliteTable(
     type: text('type').$type<RecordType>().notNull(),
     parentId: text('parent_id'),
     sortKey: text('sort_key'),
+    /** Orders all notes by time, whatever their parent. Null for other records. */
+    timelineKey: text('timeline_key'),
     searchText: text('search_text'),
     isReplyPending: integer('is_reply_pending', { mode: 'boolean' }).notNull(),
     /** True from a local command's write until the server's version replaces the row. */
@@ -19,6 +21,10 @@ export const recordsTable = sqliteTable(
   },
   (table) => [
     index('records_by_parent').on(table.type, table.parentId, table.sortKey),
+    // It holds the filtered columns, so that a search reads only the rows that match.
+    index('records_by_timeline')
+      .on(table.timelineKey, table.parentId, table.searchText)
+      .where(sql`timeline_key IS NOT NULL`),
     index('records_dirty')
       .on(table.id)
       .where(sql`is_dirty = 1`),

@@ -13,6 +13,7 @@ CREATE TABLE `records` (
 	`type` text NOT NULL,
 	`parent_id` text,
 	`sort_key` text,
+	`timeline_key` text,
 	`search_text` text,
 	`is_reply_pending` integer NOT NULL,
 	`is_dirty` integer NOT NULL,
@@ -20,5 +21,6 @@ CREATE TABLE `records` (
 );
 --> statement-breakpoint
 CREATE INDEX `records_by_parent` ON `records` (`type`,`parent_id`,`sort_key`);--> statement-breakpoint
+CREATE INDEX `records_by_timeline` ON `records` (`timeline_key`,`parent_id`,`search_text`) WHERE timeline_key IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `records_dirty` ON `records` (`id`) WHERE is_dirty = 1;--> statement-breakpoint
 CREATE INDEX `records_reply_pending` ON `records` (`id`) WHERE is_reply_pending = 1;
