@@ -1,4 +1,5 @@
 import { CATALOG_BOOKS, createGeneratedBook, findCatalogBook } from '@domain/books'
+import bookIndex from '@domain/books/data/bookIndex.json'
 import { addDays, getEffectiveDate } from '@domain/calendar'
 import { getLibrary, type StoredRecord } from '@domain/records'
 import { getRecordPath, type RecordDocument } from '@functions/store'
@@ -12,7 +13,7 @@ const MORNING_TIME = '07:30'
 export interface HistoryShape {
   /** The number of days before the last morning. A day writes about three notes. */
   dayCount: number
-  /** The catalog books to read first. The rest of the catalog follows, then generated books. */
+  /** The catalog books to read first. The rest of the catalog follows, then the book index. */
   bookIds?: string[]
   /** The days without any activity. The first day has index 0. */
   missedDayIndexes?: number[]
@@ -36,7 +37,13 @@ export interface History {
 function* listBooks(bookIds: string[]): Generator<SeedBook, never> {
   yield* bookIds.flatMap((id) => findCatalogBook(id) ?? [])
   yield* CATALOG_BOOKS.filter((book) => !bookIds.includes(book.id))
-  for (let volume = 1; ; volume++) yield createGeneratedBook(`Essays, Volume ${volume}`, 'Various')
+  // The fake model knows only indexed books, and ten years outlast them, so they repeat.
+  for (let readingCount = 1; ; readingCount++) {
+    for (const { title, author } of bookIndex) {
+      const book = createGeneratedBook(title, author)
+      yield readingCount === 1 ? book : { ...book, id: `${book.id}-${readingCount}` }
+    }
+  }
 }
 
 /** Builds a daily reader's account by running the real callables and commands, day by day. */
