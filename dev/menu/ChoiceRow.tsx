@@ -32,6 +32,7 @@ export function ChoiceRow<Value extends string | null>({
           <Chip
             key={value}
             role="radio"
+            size="medium"
             label={formatValue(value)}
             isSelected={value === selectedValue}
             onPress={() => onSelect(value)}

@@ -4,16 +4,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { IntlProvider } from '@/intl'
-import { Screen } from '@/ui'
 import type { DevEnvironment } from '../app/createDevEnvironment'
-import { AccountsSection } from './AccountsSection'
-import { ClockSection } from './ClockSection'
-import { ConditionsSection } from './ConditionsSection'
-import { RemindersSection } from './RemindersSection'
-import { StoreSection } from './StoreSection'
+import { MenuScreen } from './MenuScreen'
 
 export function DevMenu({ environment }: { environment: DevEnvironment }): ReactElement {
-  const { services } = environment
   const [isOpen, setIsOpen] = useState(false)
   const closeMenu = (): void => setIsOpen(false)
 
@@ -38,13 +32,7 @@ export function DevMenu({ environment }: { environment: DevEnvironment }): React
         <SafeAreaProvider>
           <KeyboardProvider>
             <IntlProvider>
-              <Screen navigationBar={{ title: 'Developer menu', onClose: closeMenu }}>
-                <ClockSection clock={services.clock} />
-                <AccountsSection />
-                <ConditionsSection />
-                <StoreSection billing={services.billing} />
-                <RemindersSection services={services} />
-              </Screen>
+              <MenuScreen services={environment.services} onClose={closeMenu} />
             </IntlProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
