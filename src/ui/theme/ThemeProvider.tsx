@@ -57,6 +57,7 @@ export function ThemeProvider({ themeName, children }: ThemeProviderProps): Reac
 }
 
 const styles = StyleSheet.create((theme) => ({
-  root: { flex: 1, backgroundColor: theme.color.surface.screen },
+  // A page that slides in from outside the screen must not enlarge the layout.
+  root: { flex: 1, overflow: 'hidden', backgroundColor: theme.color.surface.screen },
   overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 }))
