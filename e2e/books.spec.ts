@@ -32,7 +32,9 @@ test('acceptance check 3: without children, each chapter has 2 or 3 tasks and no
 
   await answerQuestionnaire(page, { lifeOption: 'A job' })
 
-  await expect(page.getByRole('button', { name: 'Open chapter 1' })).toBeVisible({ timeout: 60_000 })
+  await expect(page.getByRole('button', { name: 'Open chapter 1' })).toBeVisible({
+    timeout: 60_000,
+  })
   const userId = await getUserId(page)
   const [plan] = await readServerRecords(userId, 'plan')
   const chapters = await readServerRecords(userId, 'chapter')

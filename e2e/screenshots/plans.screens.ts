@@ -35,7 +35,9 @@ test('plan generation', async ({ page, errorLog }) => {
   await expect(page.getByText(/^Writing chapters, [1-9]/)).toBeVisible({ timeout: 60_000 })
   await captureScreen(page, 'plan-generating')
 
-  await expect(page.getByRole('button', { name: 'Open chapter 1' })).toBeVisible({ timeout: 60_000 })
+  await expect(page.getByRole('button', { name: 'Open chapter 1' })).toBeVisible({
+    timeout: 60_000,
+  })
   await captureScreen(page, 'plan-new')
 })
 
@@ -52,7 +54,10 @@ test('a plan in progress', async ({ page }) => {
   await captureScreen(page, 'plan-second-chapter', ALL_SIZES)
 
   await pressButton(page, 'Open chapter')
-  await page.getByRole('button', { name: /^Plan of/ }).first().click()
+  await page
+    .getByRole('button', { name: /^Plan of/ })
+    .first()
+    .click()
   await pressButton(page, /Available$/)
   await expect(page.getByText(/all the chapters for today/)).toBeVisible()
   await captureScreen(page, 'plan-chapter-limit')

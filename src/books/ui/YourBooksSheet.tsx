@@ -11,7 +11,7 @@ import { countFinishedChapters } from '../countFinishedChapters'
 import { getPlanState, type PlanState, plansQuery } from '../operations/listPlans'
 import { BookRow } from './BookRow'
 
-const PAGE_SIZE = 12
+const PAGE_SIZE = 5
 
 interface YourBooksSheetProps {
   isOpen: boolean

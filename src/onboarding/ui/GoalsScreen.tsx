@@ -84,8 +84,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   // The second column has the longer names. A chip that outgrows its column takes a whole row.
   chip: (isFirstColumn: boolean) => ({
-    flexGrow: 1,
-    minWidth: isFirstColumn ? '43%' : '53%',
+    flexGrow: isFirstColumn ? 0 : 1,
+    minWidth: isFirstColumn ? '44%' : '50%',
     maxWidth: '100%',
   }),
 }))

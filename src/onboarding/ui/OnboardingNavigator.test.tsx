@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createTestServer, createTestServices } from '@test/harness'
-import { flushUpdates, renderApp } from '@test/harness/renderApp'
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }))
-  await flushUpdates()
-}
+import { pressControl } from '@test/harness/pressControl'
+import { renderApp } from '@test/harness/renderApp'
 
 async function launchApp() {
   const server = createTestServer()

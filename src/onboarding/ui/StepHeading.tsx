@@ -8,7 +8,7 @@ export const STEP_COUNT = 3
 export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text variant="displayMd" isHeading>
+      <Text variant="displayMd" isHeading style={styles.title}>
         {title}
       </Text>
       <Text color="secondary">{message}</Text>
@@ -18,4 +18,5 @@ export function StepHeading({ title, message }: { title: string; message: string
 
 const styles = StyleSheet.create((theme) => ({
   heading: { gap: theme.space.sm, paddingVertical: theme.space.lg },
+  title: { maxWidth: 280 },
 }))

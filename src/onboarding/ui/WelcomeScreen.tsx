@@ -9,7 +9,7 @@ import { useTilt } from './useTilt'
 
 const RING_COUNT = 36
 /** The approximate height of the text, the footer and the safe areas. */
-const RESERVED_HEIGHT = 440
+const RESERVED_HEIGHT = 452
 const MIN_SLICE_SIZE = 140
 
 export function WelcomeScreen({ onBegin }: { onBegin: () => void }): ReactElement {
@@ -70,7 +70,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   text: {
     gap: theme.space.xs,
-    marginBottom: -theme.space.sm,
+    marginBottom: -theme.space.xs,
     paddingHorizontal: theme.space.screenGutter,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },

@@ -17,5 +17,6 @@ export function chapterTasksQuery(
   return queryOptions<Task[]>({
     queryKey: ['plans', 'chapterTasks', chapterId],
     queryFn: () => readLocal(session, (reader) => listChapterTasks(reader, chapterId)),
+    enabled: chapterId !== null,
   })
 }

@@ -35,7 +35,7 @@ export function PlanGeneration({ book, plan }: { book: Book; plan: Plan | null }
           variant="bodySm"
           color="secondary"
           align="center"
-        >{t`This usually takes less than a minute. It carries on if you leave.`}</Text>
+        >{t`Usually under a minute, even if you leave.`}</Text>
       }
     >
       <GenerationSteps plan={runningPlan} />

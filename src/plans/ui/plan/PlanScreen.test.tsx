@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import {
   completeTasks,
   createTestAccount,
@@ -7,17 +7,13 @@ import {
   sealDates,
   type TestDevice,
 } from '@test/harness'
-import { flushUpdates, renderRoute } from '@test/harness/renderApp'
+import { pressControl } from '@test/harness/pressControl'
+import { renderRoute } from '@test/harness/renderApp'
 
 const planId = 'plan:book'
 
 const renderPlan = (device: TestDevice) => renderRoute(device, 'Plan', { planId })
 const readPlan = (device: TestDevice) => device.read(({ records }) => records.get('plan', planId))
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!)
-  await flushUpdates()
-}
 
 describe('opening a chapter', () => {
   it('when it is the day’s first and the device is offline, shows its tasks on Today', async () => {
@@ -25,7 +21,7 @@ describe('opening a chapter', () => {
     device.services.connectivity.setConnected(false)
     await renderPlan(device)
 
-    await pressButton('Open chapter 1')
+    await pressControl('Open chapter 1')
 
     expect(await screen.findByText('Reflect task 1')).toBeOnTheScreen()
   })
@@ -34,10 +30,10 @@ describe('opening a chapter', () => {
     const device = await createTestAccount()
     await openNextChapter(device)
     await renderPlan(device)
-    await pressButton(/Chapter 2 · Available/)
+    await pressControl(/Chapter 2 · Available/)
     await screen.findByText(/your second chapter today/)
 
-    await pressButton('Open chapter 2')
+    await pressControl('Open chapter 2')
 
     expect((await readAgenda(device)).sections).toHaveLength(2)
   })
@@ -47,9 +43,9 @@ describe('opening a chapter', () => {
     await openNextChapter(device)
     device.services.connectivity.setConnected(false)
     await renderPlan(device)
-    await pressButton(/Chapter 2 · Available/)
+    await pressControl(/Chapter 2 · Available/)
 
-    await pressButton('Open chapter 2')
+    await pressControl('Open chapter 2')
 
     expect(await screen.findByText(/A second chapter needs a connection/)).toBeOnTheScreen()
     expect((await readPlan(device)).openedChapterCount).toBe(1)
@@ -61,7 +57,7 @@ describe('opening a chapter', () => {
     await openNextChapter(device)
     await renderPlan(device)
 
-    await pressButton(/Chapter 2 · Available/)
+    await pressControl(/Chapter 2 · Available/)
 
     expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen()
   })
@@ -72,7 +68,7 @@ describe('opening a chapter', () => {
     await openNextChapter(device)
     await renderPlan(device)
 
-    await pressButton(/Chapter 3 · Available/)
+    await pressControl(/Chapter 3 · Available/)
 
     expect(await screen.findByText(/You can open this one on Tuesday/)).toBeOnTheScreen()
   })
@@ -82,7 +78,7 @@ describe('opening a chapter', () => {
     await sealDates(device, '2027-03-01', '2027-03-01')
     await renderPlan(device)
 
-    await pressButton(/Chapter 3 · Available/)
+    await pressControl(/Chapter 3 · Available/)
 
     expect(await screen.findByText(/^Today is sealed/)).toBeOnTheScreen()
   })
@@ -100,9 +96,9 @@ describe('the plan', () => {
     await sealDates(device, '2027-03-01', '2027-03-01')
     device.setLocalTime('2027-03-02 09:00')
     await renderPlan(device)
-    await pressButton(/Chapter 1 · Done/)
+    await pressControl(/Chapter 1 · Done/)
 
-    await pressButton(/Do task 1/)
+    await pressControl(/Do task 1/)
 
     expect(await screen.findByRole('heading', { name: 'Do task 1' })).toBeOnTheScreen()
   })
@@ -110,10 +106,10 @@ describe('the plan', () => {
   it('when a book is stopped and resumed, makes it active again', async () => {
     const device = await createTestAccount()
     await renderPlan(device)
-    await pressButton('Stop this book')
-    await pressButton('Stop for now')
+    await pressControl('Stop this book')
+    await pressControl('Stop for now')
 
-    await pressButton('Resume this book')
+    await pressControl('Resume this book')
 
     expect(await screen.findByRole('button', { name: 'Stop this book' })).toBeOnTheScreen()
   })
@@ -124,7 +120,7 @@ describe('the plan', () => {
     device.services.connectivity.setConnected(false)
     await renderPlan(device)
 
-    await pressButton('Resume this book')
+    await pressControl('Resume this book')
 
     expect(await screen.findByText(/Resuming a book needs a connection/)).toBeOnTheScreen()
     expect((await readPlan(device)).stoppedAt).not.toBeNull()
