@@ -7,7 +7,7 @@ import { TextLink } from '../controls/TextLink'
 import { Reveal } from '../feedback/Reveal'
 import { useAnnouncement } from '../feedback/useAnnouncement'
 import { Text } from '../text/Text'
-import { hideToast, useToastStore } from './toastStore'
+import { hideToast, runToastAction, useToastStore } from './toastStore'
 
 const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 7000
@@ -30,11 +30,6 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null
   const { message, action } = toast
 
-  function runAction(): void {
-    hideToast()
-    action?.onPress()
-  }
-
   return (
     <View style={styles.host(insets.bottom + BOTTOM_OFFSET)}>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -43,7 +38,7 @@ export function ToastHost(): ReactElement | null {
             <Text role="alert" variant="bodySm" color="onPrimary" style={styles.message}>
               {message}
             </Text>
-            {action && <TextLink label={action.label} color="onPrimary" onPress={runAction} />}
+            {action && <TextLink label={action.label} color="onPrimary" onPress={runToastAction} />}
           </View>
         </Reveal>
       </KeyboardStickyView>
