@@ -1,3 +1,5 @@
+export * from './ui/ExportJournalButton'
 export * from './ui/JournalScreen'
 export * from './ui/JournalSearchScreen'
-export * from './ui/ExportJournalButton'
+export * from './ui/NoteList'
+export * from './ui/useJournalEntries'
