@@ -1,6 +1,0 @@
-import type { ReactNode } from 'react'
-import type { RouteProps } from '@/routes'
-
-export function ChatScreen(_props: RouteProps<'Chat'>): ReactNode {
-  return null
-}

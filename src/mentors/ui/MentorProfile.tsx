@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import type { Mentor } from '@domain/mentors'
+import { Contour, Medallion, Reveal, Text } from '@/ui'
+
+interface MentorProfileProps {
+  mentor: Mentor
+  /** The line above the name. */
+  caption: string
+  isLocked?: boolean
+  /** Springs the medallion in. */
+  isCelebrated?: boolean
+  children: ReactNode
+}
+
+/** The centred top of a sheet about one mentor, in the colour of the stat that unlocks them. */
+export function MentorProfile({
+  mentor,
+  caption,
+  isLocked = false,
+  isCelebrated = false,
+  children,
+}: MentorProfileProps): ReactElement {
+  const { stat } = mentor.unlockRule
+  return (
+    <View style={styles.profile}>
+      <Reveal effect={isCelebrated ? 'spring' : 'fade'}>
+        <Contour size={isCelebrated ? 228 : 200} ringCount={isCelebrated ? 7 : 5} color={stat}>
+          <Medallion mentorId={mentor.id} tier={mentor.tier} size={132} isLocked={isLocked} />
+        </Contour>
+      </Reveal>
+      <View>
+        <Text variant="labelMd" color={stat} align="center">
+          {caption}
+        </Text>
+        <Text variant="displayMd" align="center" isHeading>
+          {mentor.displayName}
+        </Text>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create((theme) => ({
+  profile: { alignItems: 'center', gap: theme.space.xs, marginTop: -theme.space.xs },
+}))

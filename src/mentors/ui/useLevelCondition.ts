@@ -1,0 +1,10 @@
+import { useLingui } from '@lingui/react/macro'
+import type { UnlockRule } from '@domain/mentors'
+import { useStatNames } from '@/ui'
+
+/** Returns "Mind level 4". */
+export function useLevelCondition({ stat, minLevel }: UnlockRule): string {
+  const { t } = useLingui()
+  const statName = useStatNames()[stat]
+  return t`${statName} level ${minLevel}`
+}
