@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test'
+import { expect } from './test'
+import { getButton } from './todaySteps'
+
+export const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Your message' })
+
+export const openStats = (page: Page) => page.getByRole('tab', { name: 'Stats' }).click()
+
+export const openToday = (page: Page) => page.getByRole('tab', { name: 'Today' }).click()
+
+/** Opens the active mentor's thread from Today. */
+export async function openChat(page: Page) {
+  await getButton(page, /^Chat with /).click()
+  await expect(getMessageField(page)).toBeVisible()
+}
+
+export async function sendMessage(page: Page, text: string) {
+  await getMessageField(page).fill(text)
+  await getButton(page, 'Send').click()
+}
+
+/** Declines each unlock celebration that covers the tabs. */
+export async function autoDismissUnlocks(page: Page) {
+  const button = getButton(page, /^Stay with /)
+  await page.addLocatorHandler(button, () => button.click(), { noWaitAfter: true })
+}
