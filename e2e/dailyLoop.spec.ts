@@ -58,7 +58,7 @@ test('when a new user follows a book for two days, reaches a 2-day streak', asyn
   await completeDoTask(page)
   await sealDay(page, 'A good start.')
   await leaveSealResult(page)
-  await getButton(page, 'Not now').click()
+  await getButton(page, 'No thanks').click()
 
   await setTime(page, '2027-01-15T19:00:00.000Z')
   await completeDoTask(page)

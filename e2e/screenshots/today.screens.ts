@@ -68,7 +68,7 @@ test('an ordinary seal and the days after', async ({ page }) => {
   await sealDay(page)
   await captureScreen(page, 'seal-ordinary')
   await leaveSealResult(page)
-  await getButton(page, 'Not now').click()
+  await getButton(page, 'No thanks').click()
 
   await setTime(page, '2027-01-15T08:00:00.000Z')
   await getButton(page, /^Earlier/).click()

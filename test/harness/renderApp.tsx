@@ -1,4 +1,5 @@
 import '@/ui/configureStyleSheet'
+import { notifyManager } from '@tanstack/react-query'
 import { act, render } from '@testing-library/react-native'
 import { App } from '@/App'
 import { AppProviders } from '@/AppProviders'
@@ -7,6 +8,9 @@ import type { StackRoutes } from '@/routes'
 import type { Services } from '@/services'
 import { createSessionStore } from '@/session'
 import type { TestDevice } from './createTestDevice'
+
+// A query notifies its components from a timer, which can fire between a test's awaits.
+notifyManager.setNotifyFunction((notify) => act(notify))
 
 /** Lets pending SQLite reads and the renders that follow them finish. */
 export function flushUpdates(): Promise<void> {

@@ -29,7 +29,7 @@ export function MorningBannerPanel({ banner }: { banner: MorningBanner }): React
           <MentorMedallion mentorId={mentorLine.mentorId} size={32} />
           <Text variant="mentorSm" color="onInverseSecondary" style={styles.mentorLine}>
             {`${mentorLine.text}  `}
-            <Text variant="caption" color="onInverseAccent">{t`${mentorName} · AI`}</Text>
+            <Text variant="caption" color="onInverseAccent">{t`${mentorName}\u00A0·\u00A0AI`}</Text>
           </Text>
           {mentorLine.messageId ? (
             <View style={styles.report}>

@@ -37,7 +37,6 @@ function SealDayButton({ today }: { today: Today }): ReactElement {
 interface TodayLayout {
   body: ReactNode
   footer?: ReactNode
-  hasBanner?: boolean
 }
 
 function getLayout(today: Today): TodayLayout {
@@ -46,15 +45,16 @@ function getLayout(today: Today): TodayLayout {
 
   const [next] = nextChapters
   const sealButton = <SealDayButton today={today} />
+  const banner = today.banner && <MorningBannerPanel banner={today.banner} />
   const earlierTasks = <EarlierTasks taskIds={earlierTaskIds} />
 
   if (openTasks.length > 0 || completedTasks.length > 0) {
     const hasOpenTasks = openTasks.length > 0
     const isAllowanceUnused = day.chapterIds.length === 0
     return {
-      hasBanner: hasOpenTasks,
       body: (
         <>
+          {hasOpenTasks && banner}
           {hasOpenTasks ? <OpenTasksView sections={sections} /> : <AllDoneView today={today} />}
           {earlierTasks}
           {isAllowanceUnused && next && <OpenChapterButton chapter={next.chapter} variant="text" />}
@@ -66,9 +66,9 @@ function getLayout(today: Today): TodayLayout {
 
   if (next) {
     return {
-      hasBanner: true,
       body: (
         <>
+          {banner}
           <NextChapterView {...next} />
           {earlierTasks}
         </>
@@ -83,8 +83,12 @@ function getLayout(today: Today): TodayLayout {
   }
 
   return {
-    hasBanner: true,
-    body: <NoBookView plan={today.latestPlan} />,
+    body: (
+      <>
+        <NoBookView plan={today.latestPlan} />
+        {banner}
+      </>
+    ),
     footer: (
       <>
         {today.canSeal && sealButton}
@@ -98,14 +102,13 @@ export function TodayScreen(): ReactElement {
   const { data: today } = useQuery(todayQuery(useSession()))
   if (!today) return <Screen isTab />
 
-  const { body, footer, hasBanner } = getLayout(today)
+  const { body, footer } = getLayout(today)
   return (
     <Screen isTab contentStyle={styles.content} footer={footer}>
       <TodayHeader today={today} />
       <OfflineNotice />
       <HistoryNotice />
       <StreakCarePanel summary={today.streak} />
-      {hasBanner && today.banner && <MorningBannerPanel banner={today.banner} />}
       {body}
       <FullAccessNotice />
       <ReminderOfferSheet />
