@@ -26,11 +26,6 @@ export function MentorSettings(): ReactElement {
     else saveAiReplies(isEnabled)
   }
 
-  function acceptConsent(): void {
-    setIsAskingConsent(false)
-    saveAiReplies(true)
-  }
-
   return (
     <View>
       <ListRow
@@ -57,7 +52,7 @@ export function MentorSettings(): ReactElement {
       <AiConsentSheet
         isOpen={isAskingConsent}
         purpose="replies"
-        onAccept={acceptConsent}
+        onAccept={() => setIsAskingConsent(false)}
         onClose={() => setIsAskingConsent(false)}
       />
     </View>
