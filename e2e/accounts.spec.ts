@@ -1,0 +1,40 @@
+import { expect, test } from './support'
+import {
+  deleteAccount,
+  getButton,
+  linkIdentity,
+  openSettings,
+  startDevice,
+} from './support/accountSteps'
+import { getSharedFiles, getUserId, readServerRecords, resumeApp } from './support/devControls'
+
+test('when a guest switches to an account that is then deleted, offers an export both times', async ({
+  page,
+  openSecondDevice,
+}) => {
+  const ownerDevice = await openSecondDevice()
+  const testLogin = await startDevice(ownerDevice, 'streak6')
+  const ownerId = await getUserId(ownerDevice)
+  await openSettings(ownerDevice)
+  await linkIdentity(ownerDevice, 'Apple')
+  const exportButton = page.getByRole('dialog').getByRole('button', { name: /Export/ })
+
+  await startDevice(page, 'streak6', { testLogin })
+  await openSettings(page)
+  await getButton(page, 'Continue with Apple').click()
+  await exportButton.click()
+  await expect.poll(() => getSharedFiles(page)).toHaveLength(1)
+  await getButton(page, 'Sign in to that account').click()
+  await expect(getButton(page, 'Settings')).toBeVisible()
+  expect(await getUserId(page)).toBe(ownerId)
+
+  await deleteAccount(ownerDevice)
+  expect(await readServerRecords(ownerId, 'note')).toEqual([])
+  await resumeApp(page)
+  await expect(page.getByText('This account was deleted')).toBeVisible()
+  await exportButton.click()
+  await expect.poll(() => getSharedFiles(page)).toHaveLength(2)
+  await getButton(page, 'Clear this phone').click()
+
+  await expect(getButton(page, 'I already have an account')).toBeVisible()
+})
