@@ -9,7 +9,9 @@ import {
 import { getSharedFiles, getUserId, readServerRecords, resumeApp } from './support/devControls'
 
 test('when a guest switches to an account that is then deleted, offers an export both times', async ({
-  errorLog, page, openSecondDevice,
+  errorLog,
+  page,
+  openSecondDevice,
 }) => {
   // Auth refuses a credential in use with status 400, which Chromium logs.
   errorLog.allow(/status of 400.*signInWithIdp/)

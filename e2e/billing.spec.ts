@@ -15,8 +15,10 @@ test('acceptance check 7: when a free user opens a second chapter, shows the Pay
 }) => {
   await startDevice(page, 'freeTier')
 
-  await getButton(page, /^Plan of/).first().click()
-  await getButton(page, /Open chapter/i).click()
+  await getButton(page, /^Plan of/)
+    .first()
+    .click()
+  await getButton(page, /· Available$/).click()
 
   await expect(page.getByText('You’ve opened today’s free chapter.')).toBeVisible()
   await expect(getButton(page, 'Subscribe for $39.99 a year')).toBeVisible()

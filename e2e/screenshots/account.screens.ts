@@ -45,7 +45,11 @@ test('linking, signing out and deleting', async ({ page }) => {
   await captureScreen(page, 'sign-out-unsynced')
 })
 
-test('a credential in use, then an account deleted elsewhere', async ({ errorLog, page, openSecondDevice }) => {
+test('a credential in use, then an account deleted elsewhere', async ({
+  errorLog,
+  page,
+  openSecondDevice,
+}) => {
   // Auth refuses a credential in use with status 400, which Chromium logs.
   errorLog.allow(/status of 400.*signInWithIdp/)
   const otherDevice = await openSecondDevice()

@@ -2,12 +2,7 @@ import { createSessionStore, dispatch, readLocal, type SessionStore } from '@/se
 import { countOutboxEntries } from '@/sync'
 import { AppError } from '@domain/errors'
 import { getUser } from '@domain/records'
-import {
-  addTestBook,
-  createTestServer,
-  createTestServices,
-  type TestServer,
-} from '@test/harness'
+import { addTestBook, createTestServer, createTestServices, type TestServer } from '@test/harness'
 import { clearDevice } from './operations/clearDevice'
 import { deleteAccount } from './operations/deleteAccount'
 import { getAccountContents } from './operations/getAccountContents'
@@ -315,7 +310,9 @@ async function deleteDuringPlanGeneration(device: Device) {
     await deleteAccount(device.session, device.store)
     return generate(generationRequest)
   })
-  await backend.call('generatePlan', { ...request, questionnaireId, answers }).catch(() => undefined)
+  await backend
+    .call('generatePlan', { ...request, questionnaireId, answers })
+    .catch(() => undefined)
 }
 
 describe('device A deletes the account during generatePlan, and device B sends a note', () => {

@@ -1,6 +1,11 @@
 import { createAdjustableClock } from '@dev/fakes/createAdjustableClock'
 import { getUser } from '@domain/records'
-import { createTestAccount, createTestDevice, openNextChapter, type TestDevice } from '@test/harness'
+import {
+  createTestAccount,
+  createTestDevice,
+  openNextChapter,
+  type TestDevice,
+} from '@test/harness'
 
 /** A free account that has opened the chapter of 03-20, on a device with its own clock. */
 let device: TestDevice
@@ -39,7 +44,9 @@ it('when the device clock is set forward, takes the extra chapter back at the ne
   await device.sync()
 
   expect(countServerChapters()).toBe(1)
-  expect(await device.read(({ records }) => records.get('chapter', 'chapter:book:2'))).toMatchObject({ openedOn: null })
+  expect(
+    await device.read(({ records }) => records.get('chapter', 'chapter:book:2')),
+  ).toMatchObject({ openedOn: null })
 })
 
 it.each(['2027-03-10', '2027-03-19', '2027-03-20', '2027-03-21'])(

@@ -59,7 +59,7 @@ export function SwitchAccountSheet({ provider, onClose }: SwitchAccountSheetProp
       isDismissible={!isPending}
       onClose={close}
       title={t`You already have an account`}
-      message={t`This sign-in belongs to another Heartwood account. If you switch, the guest notes and progress on this phone will not come with you.`}
+      message={t`This sign-in belongs to another Heartwood account. If you switch, your guest notes and progress will not come with you.`}
       actions={
         <>
           <ExportJournalButton variant="outline" />

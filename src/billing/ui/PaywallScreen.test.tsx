@@ -12,6 +12,7 @@ async function renderPaywall(reason: PaywallReason = 'book') {
   const device = await createTestAccount()
   device.setLocalTime('2027-04-01 09:00')
   await renderRoute(device, 'Paywall', { reason })
+  await screen.findByText('$39.99')
   return device
 }
 
