@@ -1,12 +1,13 @@
 import { getTaskUrl } from '@domain/links'
 import { expect, test } from './support'
-import { openLink, relaunch, setInitialControls } from './support/devControls'
+import { openLink, relaunch, setInitialControls, waitForDevApi } from './support/devControls'
 import { readWidgetTasks } from './support/readWidgetTasks'
 
 test.beforeEach(async ({ page }) => {
   const launchOptions = { seedName: 'day1' } as const
   await setInitialControls(page, { time: '2027-03-01T09:00:00Z', launchOptions })
   await page.goto('/')
+  await waitForDevApi(page)
 })
 
 test('when a task link launches the app, opens the task above Today', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from './support'
-import { getScheduledReminders, setInitialControls } from './support/devControls'
+import { getScheduledReminders, setInitialControls, waitForDevApi } from './support/devControls'
 
 test('when the user picks a time and the mentor’s question, schedules 14 such reminders', async ({
   page,
@@ -7,6 +7,7 @@ test('when the user picks a time and the mentor’s question, schedules 14 such 
   const launchOptions = { seedName: 'streak6' } as const
   await setInitialControls(page, { time: '2027-03-01T09:00:00Z', launchOptions })
   await page.goto('/')
+  await waitForDevApi(page)
   await page.getByRole('button', { name: 'Settings' }).click()
 
   await page.getByRole('switch', { name: 'Daily reminder' }).click()

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
-import { type InitialControls, openLink, setInitialControls } from '../support/devControls'
+import {
+  type InitialControls,
+  openLink,
+  setInitialControls,
+  waitForDevApi,
+} from '../support/devControls'
 import { readWidgetTasks } from '../support/readWidgetTasks'
 
 const ALL_SIZES = { small: true, largeText: true }
@@ -8,6 +13,7 @@ const ALL_SIZES = { small: true, largeText: true }
 async function launchApp(page: Page, controls: InitialControls) {
   await setInitialControls(page, { time: '2027-03-01T09:00:00Z', ...controls })
   await page.goto('/')
+  await waitForDevApi(page)
 }
 
 async function switchReminderOn(page: Page) {

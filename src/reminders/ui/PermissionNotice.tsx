@@ -10,6 +10,7 @@ export function PermissionNotice(): ReactElement {
   const showErrorToast = useErrorToast()
   return (
     <Notice
+      icon={null}
       title={t`Notifications are off for Heartwood.`}
       message={t`Allow them on your phone to get a reminder.`}
       action={{

@@ -44,7 +44,7 @@ export function ReminderOptions({ time, onChange }: ReminderOptionsProps): React
       <ListRow
         icon="eye-off"
         title={hideTextLabel}
-        description={t`The reminder quotes nothing`}
+        description={t`Show a neutral line instead`}
         trailing={
           <Switch
             label={hideTextLabel}
