@@ -21,6 +21,19 @@ export function createTestBackend(
   authentication: Authentication,
   isConnected: () => boolean,
 ): Backend {
+  let cache: { key: string; documents: RecordDocument[] } | null = null
+
+  /** Sorts again only after a write, so that paging through ten years stays quick. */
+  function listSortedDocuments(userId: string) {
+    const key = `${userId} ${server.store.operationCounts.writes}`
+    if (cache?.key !== key) {
+      const documents = server.listRecordDocuments(userId)
+      documents.sort((document, other) => compareCursors(getCursor(document), getCursor(other)))
+      cache = { key, documents }
+    }
+    return cache.documents
+  }
+
   function assertConnected() {
     if (!isConnected()) throw new AppError('offline')
   }
@@ -41,11 +54,11 @@ export function createTestBackend(
 
     async listRecords(userId, cursor, limit) {
       assertConnected()
-      const documents = server
-        .listRecordDocuments(userId)
-        .filter((document) => !cursor || compareCursors(getCursor(document), cursor) > 0)
-        .sort((document, other) => compareCursors(getCursor(document), getCursor(other)))
-        .slice(0, limit)
+      const sortedDocuments = listSortedDocuments(userId)
+      const start = sortedDocuments.findIndex(
+        (document) => !cursor || compareCursors(getCursor(document), cursor) > 0,
+      )
+      const documents = start === -1 ? [] : sortedDocuments.slice(start, start + limit)
       server.store.operationCounts.reads += Math.max(1, documents.length)
       return documents
     },
