@@ -40,6 +40,7 @@ test('questionnaire', async ({ page, errorLog }) => {
 
   await setModelMode(page, 'slow')
   await page.getByRole('button', { name: 'Try again' }).click()
+  await expect(page.getByText('Choosing a few questions for you')).toBeVisible()
   await captureScreen(page, 'questionnaire-loading')
 
   await page.getByRole('checkbox', { name: 'Studies' }).click()

@@ -1,6 +1,6 @@
+import type { LocalReader } from '@/session'
 import { canStartBook } from '@domain/access'
 import { getPlanId } from '@domain/records'
-import type { LocalReader } from '@/session'
 
 export type BookDestination = 'plan' | 'questionnaire' | 'paywall'
 

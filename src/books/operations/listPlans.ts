@@ -1,7 +1,7 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import type { Plan } from '@domain/records'
 import { listRecords } from '@/data'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import type { Plan } from '@domain/records'
 
 /** In display order. */
 const PLAN_STATES = ['active', 'generating', 'failed', 'stopped', 'finished'] as const

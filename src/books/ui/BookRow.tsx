@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { findMatchRanges } from '@domain/text'
 import { HighlightedText, Icon, Pressable } from '@/ui'
+import { findMatchRanges } from '@domain/text'
 
 export const ROW_COVER_WIDTH = 40
 
@@ -44,7 +44,7 @@ export function BookRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>
   return (
-    <Pressable aria-label={`${title}, ${detail}`} onPress={() => onPress()} style={styles.row}>
+    <Pressable accessibilityRole="button" aria-label={`${title}, ${detail}`} onPress={() => onPress()} style={styles.row}>
       {content}
       {trailing}
     </Pressable>

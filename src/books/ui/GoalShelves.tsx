@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import { type ReactElement, useState } from 'react'
 import { FlatList, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { type Book, getBooksForGoal, type Goal, GOALS } from '@domain/books'
 import { useUser } from '@/session'
 import { BookCover, Button, goalIcons, Pressable, SectionHeading, space } from '@/ui'
+import { type Book, getBooksForGoal, type Goal, GOALS } from '@domain/books'
 
 const MIN_SHELF_COUNT = 3
 const COVER_WIDTH = 116
@@ -52,7 +52,7 @@ export function GoalShelves({ onOpenBook }: { onOpenBook: (book: Book) => void }
               showsHorizontalScrollIndicator={false}
               contentContainerStyle={SHELF_STYLE}
               renderItem={({ item: book }) => (
-                <Pressable
+                <Pressable accessibilityRole="button"
                   aria-label={`${book.title}, ${book.author}`}
                   pressedOpacity={0.8}
                   onPress={() => onOpenBook(book)}

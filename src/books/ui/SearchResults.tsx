@@ -1,10 +1,10 @@
-import { useLingui } from '@lingui/react/macro'
 import { plural } from '@lingui/core/macro'
+import { useLingui } from '@lingui/react/macro'
 import { Fragment, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Book, BookSearchResult } from '@domain/books'
 import { BookCover, Divider, SectionHeading, useAnnouncement } from '@/ui'
+import type { Book, BookSearchResult } from '@domain/books'
 import { BlankCover } from './BlankCover'
 import { BookRow, ROW_COVER_WIDTH } from './BookRow'
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { Keyboard } from 'react-native'
-import type { Book } from '@domain/books'
-import { getPlanId } from '@domain/records'
 import { useErrorToast } from '@/feedback'
 import { readLocal, useSession } from '@/session'
+import type { Book } from '@domain/books'
+import { getPlanId } from '@domain/records'
 import { getBookDestination } from '../operations/getBookDestination'
 
 /** Returns a function that opens a book's plan, its questionnaire or, at the limit, the paywall. */

@@ -1,6 +1,6 @@
-import type { Goal } from '@domain/books'
 import type { Services } from '@/services'
 import type { SessionStore } from '@/session'
+import type { Goal } from '@domain/books'
 
 export interface OnboardingChoices {
   goals: Goal[]

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Circle, Path } from 'react-native-svg'
-import { MAX_AGE, MIN_AGE } from '@domain/api'
 import { type Point, RingCanvas, Slice, useThemeColors } from '@/ui'
+import { MAX_AGE, MIN_AGE } from '@domain/api'
 import { getAgeAtPoint, getDialPoint, getTicksPath } from './dialGeometry'
 
 const AGES = Array.from({ length: MAX_AGE - MIN_AGE + 1 }, (_, index) => MIN_AGE + index)

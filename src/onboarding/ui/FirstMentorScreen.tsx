@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Goal } from '@domain/books'
-import { AppError, hasErrorCode } from '@domain/errors'
-import { selectFirstMentor } from '@domain/mentors'
 import { useServices } from '@/services'
 import { useSessionStore } from '@/session'
 import { Button, Contour, Icon, Medallion, Notice, Option, playHaptic, Screen, Text } from '@/ui'
+import type { Goal } from '@domain/books'
+import { AppError, hasErrorCode } from '@domain/errors'
+import { selectFirstMentor } from '@domain/mentors'
 import { createGuestAccount, type OnboardingChoices } from '../operations/createGuestAccount'
 import { STEP_COUNT } from './StepHeading'
 
@@ -51,6 +51,7 @@ export function FirstMentorScreen({
           <Button
             label={creation.isError ? t`Try again` : t`Choose a book`}
             isDisabled={aiConsent === null}
+            disabledHint={t`after the AI choice`}
             isLoading={creation.isPending}
             onPress={() => creation.mutate({ goals, age, aiConsent: aiConsent === true })}
           />

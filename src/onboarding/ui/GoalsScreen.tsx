@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { Button, Chip, goalIcons, Screen, Text } from '@/ui'
 import { MAX_GOAL_COUNT } from '@domain/api'
 import { type Goal, GOALS } from '@domain/books'
-import { Button, Chip, goalIcons, Screen, Text } from '@/ui'
 import { STEP_COUNT, StepHeading } from './StepHeading'
 
 interface GoalsScreenProps {
@@ -84,8 +84,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   // The second column has the longer names. A chip that outgrows its column takes a whole row.
   chip: (isFirstColumn: boolean) => ({
-    flexGrow: isFirstColumn ? 0 : 1,
-    minWidth: isFirstColumn ? '44%' : '50%',
+    flexGrow: 1,
+    minWidth: isFirstColumn ? '41%' : '56%',
     maxWidth: '100%',
   }),
 }))

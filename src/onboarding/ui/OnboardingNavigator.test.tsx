@@ -69,7 +69,7 @@ describe('OnboardingNavigator', () => {
     await pressControl('Continue')
 
     expect(screen.getByRole('radio', { name: /Example AI/ })).not.toBeChecked()
-    expect(screen.getByRole('button', { name: 'Choose a book' })).toBeDisabled()
+    expect(screen.getByRole('button', { name: /^Choose a book/ })).toBeDisabled()
   })
 
   it('when the first attempt is offline, a retry creates the account with the same choices', async () => {

@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack'
 import { type ReactElement, useState } from 'react'
-import type { Goal } from '@domain/books'
 import { useStackOptions } from '@/routes'
+import type { Goal } from '@domain/books'
 import { AgeScreen } from './AgeScreen'
 import { FirstMentorScreen } from './FirstMentorScreen'
 import { GoalsScreen } from './GoalsScreen'

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import { type ReactElement, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { FULL_ACCESS_DAYS } from '@domain/access'
 import { SignInSheet } from '@/account'
 import { Button, InteractiveSlice, Screen, Stamp, Text } from '@/ui'
+import { FULL_ACCESS_DAYS } from '@domain/access'
 import { useTilt } from './useTilt'
 
 const RING_COUNT = 36

@@ -1,5 +1,5 @@
-import { MAX_AGE, MIN_AGE } from '@domain/api'
 import type { Point } from '@/ui'
+import { MAX_AGE, MIN_AGE } from '@domain/api'
 
 /** The scale is symmetric about the top, with a gap at the bottom. */
 const SWEEP_ANGLE = 1.5 * Math.PI

@@ -1,7 +1,7 @@
 import { mutationOptions, type UseMutationOptions } from '@tanstack/react-query'
-import { getQuestionnaireId } from '@domain/records'
 import { getLocalValue, removeLocalValue } from '@/data'
 import { callServer, getMoment, type Session } from '@/session'
+import { getQuestionnaireId } from '@domain/records'
 import { type AnswersDraft, getAnswersDraftKey } from './answersDraft'
 import {
   type GenerationRequest,

@@ -1,6 +1,6 @@
 import { mutationOptions, type UseMutationOptions } from '@tanstack/react-query'
-import type { Book } from '@domain/books'
 import { callServer, getMoment, type Session } from '@/session'
+import type { Book } from '@domain/books'
 import {
   type GenerationRequest,
   IN_PROGRESS_RETRY_OPTIONS,

@@ -1,7 +1,7 @@
+import { readLocal, type Session } from '@/session'
 import { findCatalogBook } from '@domain/books'
 import { AppError, hasErrorCode } from '@domain/errors'
 import { getUser } from '@domain/records'
-import { readLocal, type Session } from '@/session'
 
 export const GENERATION_TIMEOUT_MS = 60_000
 const RETRY_DELAY_MS = 2000

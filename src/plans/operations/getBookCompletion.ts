@@ -1,9 +1,9 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { listPlans } from '@/books'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import { type Book, getBooksForGoal, GOALS } from '@domain/books'
 import { isQuotable } from '@domain/notes'
 import { getUser, type Note, type Plan } from '@domain/records'
-import { listPlans } from '@/books'
-import { type LocalReader, readLocal, type Session } from '@/session'
 import { listChapters } from './getPlanOverview'
 
 export interface BookCompletion {

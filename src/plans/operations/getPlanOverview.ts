@@ -1,8 +1,8 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import type { Book } from '@domain/books'
 import { type ChapterState, getChapterState } from '@domain/plans'
 import { type Chapter, getChapterId, getDay, getPlanId, type Plan } from '@domain/records'
-import { type LocalReader, readLocal, type Session } from '@/session'
 import { getQuestionnaire } from './getQuestionnaire'
 
 export interface ChapterSummary {

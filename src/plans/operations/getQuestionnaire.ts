@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getQuestionnaireId, type Questionnaire } from '@domain/records'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import { getQuestionnaireId, type Questionnaire } from '@domain/records'
 
 export function getQuestionnaire(
   { records }: LocalReader,

@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import type { Task } from '@domain/records'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import type { Task } from '@domain/records'
 
 export async function listChapterTasks(
   { records }: LocalReader,

@@ -1,5 +1,5 @@
-import { type ChapterAllowance, getChapterAllowance } from '@domain/access'
 import { dispatch, readLocal, type Session } from '@/session'
+import { type ChapterAllowance, getChapterAllowance } from '@domain/access'
 
 export function readChapterAllowance(session: Session): Promise<ChapterAllowance> {
   return readLocal(session, ({ records, date, moment }) =>

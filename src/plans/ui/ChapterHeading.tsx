@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro'
 import type { ComponentProps, ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Chapter } from '@domain/records'
 import { ChapterRing, Text } from '@/ui'
+import type { Chapter } from '@domain/records'
 
 interface ChapterHeadingProps extends Pick<
   ComponentProps<typeof ChapterRing>,

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { MAX_TWO_CHAPTER_DAYS } from '@domain/access'
-import { addDays, getReleaseTime } from '@domain/calendar'
 import { OfflineNotice } from '@/feedback'
 import { formatTime, formatWeekday } from '@/intl'
 import { getMoment, useIsOnline, useSession } from '@/session'
 import { Button, Card, DotMeter, Sheet, Text } from '@/ui'
+import { MAX_TWO_CHAPTER_DAYS } from '@domain/access'
+import { addDays, getReleaseTime } from '@domain/calendar'
 import { ChapterHeading } from '../ChapterHeading'
 import type { ChapterOpening, ChapterPrompt } from './useChapterOpening'
 
@@ -45,12 +45,14 @@ function PromptContent({ chapter, allowance }: ChapterPrompt): ReactElement {
       {refusal !== 'day-sealed' && (
         <Card surface="sunken" accessible style={styles.allowance}>
           <Text variant="labelMd" style={styles.label}>{t`Two-chapter days left`}</Text>
-          <DotMeter
-            filledCount={remainingDayCount}
-            totalCount={MAX_TWO_CHAPTER_DAYS}
-            dotSize={22}
-          />
-          <Text variant="labelMd">{t`${remainingDayCount} of ${MAX_TWO_CHAPTER_DAYS}`}</Text>
+          <View style={styles.meter}>
+            <DotMeter
+              filledCount={remainingDayCount}
+              totalCount={MAX_TWO_CHAPTER_DAYS}
+              dotSize={22}
+            />
+            <Text variant="labelMd">{t`${remainingDayCount} of ${MAX_TWO_CHAPTER_DAYS}`}</Text>
+          </View>
         </Card>
       )}
       {!refusal && <OfflineNotice message={t`A second chapter needs a connection.`} />}
@@ -93,5 +95,6 @@ const styles = StyleSheet.create((theme) => ({
     marginTop: theme.space.sm,
     paddingHorizontal: theme.space.md,
   },
+  meter: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   label: { flexGrow: 1, flexShrink: 1 },
 }))

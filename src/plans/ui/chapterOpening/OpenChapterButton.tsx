@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
-import type { Chapter } from '@domain/records'
 import { Button } from '@/ui'
+import type { Chapter } from '@domain/records'
 import { ChapterOpeningSheet } from './ChapterOpeningSheet'
 import { useChapterOpening } from './useChapterOpening'
 

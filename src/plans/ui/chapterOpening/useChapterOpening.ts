@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import type { ChapterAllowance } from '@domain/access'
-import type { Chapter } from '@domain/records'
 import { useErrorToast } from '@/feedback'
 import type { StackNavigation } from '@/routes'
 import { useSession } from '@/session'
+import type { ChapterAllowance } from '@domain/access'
+import { hasErrorCode } from '@domain/errors'
+import type { Chapter } from '@domain/records'
 import { openChapter, readChapterAllowance } from '../../operations/openChapter'
 
 /** A second chapter that awaits confirmation, or a refusal to explain. */
@@ -33,9 +34,16 @@ export function useChapterOpening(): ChapterOpening {
 
   const opening = useMutation({
     mutationFn: (chapter: Chapter) => openChapter(session, chapter.id),
-    onSuccess: () => navigation.popTo('Tabs', { screen: 'Today' }),
-    onError: showError,
-    onSettled: dismiss,
+    onSuccess() {
+      dismiss()
+      navigation.popTo('Tabs', { screen: 'Today' })
+    },
+    onError(error) {
+      // The sheet stays open and shows its offline notice.
+      if (hasErrorCode(error, 'offline')) return
+      dismiss()
+      showError(error)
+    },
   })
   const check = useMutation({
     mutationFn: (_chapter: Chapter) => readChapterAllowance(session),

@@ -4,7 +4,6 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Note } from '@domain/records'
 import { BookRow, useOpenBook } from '@/books'
 import { formatDayAndMonth } from '@/intl'
 import type { RouteProps } from '@/routes'
@@ -20,6 +19,7 @@ import {
   SectionHeading,
   Text,
 } from '@/ui'
+import type { Note } from '@domain/records'
 import { bookCompletionQuery } from '../../operations/getBookCompletion'
 
 export function BookCompletionScreen({

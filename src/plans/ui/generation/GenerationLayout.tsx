@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Book } from '@domain/books'
 import { Screen, space, Text, useAnnouncement } from '@/ui'
+import type { Book } from '@domain/books'
 import { GenerationRings } from './GenerationRings'
 
 /** The approximate height of everything but the rings. */

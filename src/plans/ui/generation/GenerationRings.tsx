@@ -8,7 +8,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { Path } from 'react-native-svg'
-import type { Book } from '@domain/books'
 import {
   BookCover,
   DottedRing,
@@ -20,6 +19,7 @@ import {
   useReducedMotion,
   useThemeColors,
 } from '@/ui'
+import type { Book } from '@domain/books'
 
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 const RING_COUNT = 9

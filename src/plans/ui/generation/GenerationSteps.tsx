@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Plan } from '@domain/records'
 import { SelectionMark, Spinner, Text } from '@/ui'
+import type { Plan } from '@domain/records'
 
 const MARK_SIZE = 22
 

@@ -3,9 +3,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { ChapterState } from '@domain/plans'
 import { formatWeekday } from '@/intl'
 import { ChapterRing, Icon, Pressable, Text } from '@/ui'
+import type { ChapterState } from '@domain/plans'
 import type { ChapterSummary } from '../../operations/getPlanOverview'
 
 interface ChapterRowProps {

@@ -3,18 +3,21 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Plan } from '@domain/records'
 import { countFinishedChapters, getPlanState } from '@/books'
 import { BookCover, Contour, Text } from '@/ui'
+import type { Plan } from '@domain/records'
 
-/** Below this width, in units of scaled text, the cover gives its space to the title. */
-const MIN_WIDTH_FOR_COVER = 280
+/** The cover gives its space to the title as `scaledWidth` (width over font scale) shrinks. */
+function getCoverWidth(scaledWidth: number): number {
+  if (scaledWidth >= 375) return 100
+  return scaledWidth >= 300 ? 64 : 0
+}
 
 export function PlanHeader({ plan }: { plan: Plan }): ReactElement {
   const { t } = useLingui()
   const { width, fontScale } = useWindowDimensions()
   const { book, chapterCount, isPersonal } = plan
-  const coverWidth = Math.min(width * 0.256, 100)
+  const coverWidth = getCoverWidth(width / fontScale)
   const finishedCount = countFinishedChapters(plan)
   const progress = t`${finishedCount} of ${plural(chapterCount, { one: '# chapter', other: '# chapters' })}`
   const notices = [
@@ -40,7 +43,7 @@ export function PlanHeader({ plan }: { plan: Plan }): ReactElement {
           {notices.filter(Boolean).join(' ')}
         </Text>
       </View>
-      {width / fontScale >= MIN_WIDTH_FOR_COVER && (
+      {coverWidth > 0 && (
         <View style={styles.cover(coverWidth)}>
           <View style={styles.contour(coverWidth)}>
             <Contour size={coverWidth * 2.7} ringCount={13} seed="plan" innerRatio={0.25} />

@@ -100,7 +100,7 @@ describe('the plan', () => {
 
     await pressControl(/Do task 1/)
 
-    expect(await screen.findByRole('heading', { name: 'Do task 1' })).toBeOnTheScreen()
+    expect(await screen.findByRole('heading', { name: 'That’s done' })).toBeOnTheScreen()
   })
 
   it('when a book is stopped and resumed, makes it active again', async () => {

@@ -4,10 +4,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Plan } from '@domain/records'
 import { getPlanState, YourBooksSheet } from '@/books'
 import type { StackNavigation } from '@/routes'
-import { Button, IconButton, Screen, space, TextLink } from '@/ui'
+import { Button, IconButton, Screen, space, Text, TextLink } from '@/ui'
+import type { Plan } from '@domain/records'
 import type { ChapterSummary } from '../../operations/getPlanOverview'
 import { ChapterOpeningSheet } from '../chapterOpening/ChapterOpeningSheet'
 import { useChapterOpening } from '../chapterOpening/useChapterOpening'
@@ -19,6 +19,8 @@ import { StopBookSheet } from './StopBookSheet'
 
 /** The number of rows that are visible under the header without scrolling. */
 const VISIBLE_ROW_COUNT = 5
+/** The scroll offset at which the header's title has left the screen. */
+const TITLE_OFFSET = 48
 const LIST_STYLE = { paddingBottom: space.xs }
 
 interface ReadyPlanProps {
@@ -34,6 +36,7 @@ export function ReadyPlan({ plan, chapters, isDaySealed }: ReadyPlanProps): Reac
   const listRef = useRef<FlashListRef<ChapterSummary>>(null)
   const [openSheet, setOpenSheet] = useState<'books' | 'stop' | null>(null)
   const [selectedChapterId, setSelectedChapterId] = useState<string | null>(null)
+  const [isTitleHidden, setIsTitleHidden] = useState(false)
   const isActive = getPlanState(plan) === 'active'
   const currentChapter = isActive ? findCurrentChapter(plan, chapters) : undefined
   const closeSheet = (): void => setOpenSheet(null)
@@ -62,7 +65,11 @@ export function ReadyPlan({ plan, chapters, isDaySealed }: ReadyPlanProps): Reac
       header={<View />}
       navigationBar={{
         onBack: navigation.goBack,
-        content: <View />,
+        content: (
+          <Text variant="titleSm" numberOfLines={1}>
+            {isTitleHidden ? plan.book.title : null}
+          </Text>
+        ),
         action: (
           <View style={styles.actions}>
             {isActive && (
@@ -87,6 +94,7 @@ export function ReadyPlan({ plan, chapters, isDaySealed }: ReadyPlanProps): Reac
         contentContainerStyle={LIST_STYLE}
         bounces={false}
         ListHeaderComponent={<PlanHeader plan={plan} />}
+        onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_OFFSET)}
         onLoad={scrollToCurrentChapter}
         renderItem={({ item }) => (
           <ChapterRow

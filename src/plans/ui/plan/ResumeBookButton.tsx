@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { hasErrorCode } from '@domain/errors'
 import { OfflineNotice, useErrorToast } from '@/feedback'
 import { useSession } from '@/session'
 import { Button } from '@/ui'
+import { hasErrorCode } from '@domain/errors'
 import { resumeBook } from '../../operations/resumeBook'
 
 export function ResumeBookButton({ planId }: { planId: string }): ReactElement {

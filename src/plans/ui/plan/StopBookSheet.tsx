@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import type { Plan } from '@domain/records'
 import { useErrorToast } from '@/feedback'
 import { useSession } from '@/session'
 import { Button, Sheet } from '@/ui'
+import type { Plan } from '@domain/records'
 import { stopBook } from '../../operations/stopBook'
 
 interface StopBookSheetProps {

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { NoteField, Option, Text, useAnnouncement } from '@/ui'
 import { LIFE_QUESTION_ID } from '@domain/plans'
 import type { Answer, Question } from '@domain/records'
 import { SHORT_TEXT_LIMIT } from '@domain/text'
-import { NoteField, Option, Text, useAnnouncement } from '@/ui'
 import { toggleOption } from './toggleOption'
 
 /** A longer question is set smaller, so that its options stay on screen. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { createFakeContentGenerator } from '@dev/fakes/createFakeContentGenerator'
 import { findCatalogBook } from '@domain/books'
 import { AppError } from '@domain/errors'
-import { createFakeContentGenerator } from '@dev/fakes/createFakeContentGenerator'
 import { createTestAccount, createTestServer, type TestDevice } from '@test/harness'
 import { pressControl } from '@test/harness/pressControl'
 import { flushUpdates, renderRoute } from '@test/harness/renderApp'
