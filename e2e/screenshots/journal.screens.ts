@@ -1,5 +1,5 @@
 import { captureScreen, expect, test } from '../support'
-import { setConnected } from '../support/devControls'
+import { relaunch, setConnected } from '../support/devControls'
 import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
 import { getNoteRow, getSearchField, openNoteActions, openTab } from '../support/journalSteps'
 import {
@@ -25,6 +25,7 @@ test('journal with history', async ({ page, errorLog }) => {
     .click()
   await captureScreen(page, 'journal-actions', ALL_SIZES)
   await getButton(page, 'Delete note and reply').click()
+  await expect(getButton(page, 'Close')).toBeHidden()
   await captureScreen(page, 'journal-undo')
 
   await page.getByRole('tab', { name: /^Seal notes/ }).click()
@@ -93,11 +94,16 @@ test('journal on the first day', async ({ page, errorLog }) => {
 })
 
 test('journal while the history downloads', async ({ page }) => {
+  await launchWithSeed(page, 'freeTier')
+  // The preview keeps SQLite in IndexedDB. Without it, the next launch pulls the whole account.
+  await page.evaluate(async () => {
+    for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!)
+  })
   // Only the first page of records arrives. The later requests get no response.
   await page.route(/:runQuery/, (route) =>
     route.request().postData()?.includes('startAt') ? undefined : route.continue(),
   )
-  await launchWithSeed(page, 'freeTier')
+  await relaunch(page)
   await openTab(page, 'Journal')
   await expect(page.getByText('More notes are on their way')).toBeVisible()
   await captureScreen(page, 'journal-loading')

@@ -1,3 +1,4 @@
+import '@/ui/configureStyleSheet'
 import { AppState } from 'react-native'
 import { SEAL_NOTES_PARENT_ID } from '@/data'
 import { saveNote } from '@/notes'

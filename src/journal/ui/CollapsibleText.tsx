@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro'
 import { useRecyclingState } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
-import { truncateText } from '@domain/text'
+import { collapseWhitespace, truncateText } from '@domain/text'
 import { Pressable, Text, type TextProps } from '@/ui'
 
-const MAX_COLLAPSED_LINE_COUNT = 5
+const MAX_SHORT_LINE_COUNT = 5
 
 interface CollapsibleTextProps extends Pick<TextProps, 'variant' | 'color'> {
   text: string
@@ -20,9 +20,9 @@ export function CollapsibleText({
 }: CollapsibleTextProps): ReactElement {
   const { t } = useLingui()
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [text])
-  const firstLines = text.split('\n', MAX_COLLAPSED_LINE_COUNT).join('\n')
-  const collapsedText = truncateText(firstLines, maxGraphemes)
-  if (collapsedText === text) return <Text {...textProps}>{text}</Text>
+  const isShort =
+    truncateText(text, maxGraphemes) === text && text.split('\n').length <= MAX_SHORT_LINE_COUNT
+  if (isShort) return <Text {...textProps}>{text}</Text>
 
   return (
     <Pressable
@@ -32,7 +32,7 @@ export function CollapsibleText({
       style={styles.target}
     >
       <Text {...textProps}>
-        {isExpanded ? text : collapsedText.trimEnd()}{' '}
+        {isExpanded ? text : truncateText(collapseWhitespace(text), maxGraphemes)}{' '}
         <Text variant="labelMd" color="accent">
           {isExpanded ? t`Less` : t`More`}
         </Text>

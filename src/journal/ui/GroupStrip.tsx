@@ -1,10 +1,10 @@
 import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
-import { FlashList } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, useRef } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { Pressable, space, Text } from '@/ui'
+import { Pressable, space, Text, useReducedMotion } from '@/ui'
 import type { JournalGroup } from '../operations/listJournalGroups'
 import { GroupIcon } from './GroupIcon'
 
@@ -67,9 +67,19 @@ export function GroupStrip({
   onSelect,
   onEndReached,
 }: GroupStripProps): ReactElement {
+  const listRef = useRef<FlashListRef<JournalGroup>>(null)
+  const isMotionReduced = useReducedMotion()
+
+  function selectGroup(groupId: string): void {
+    const index = groups.findIndex((group) => group.id === groupId)
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced })
+    onSelect(groupId)
+  }
+
   return (
     <View role="tablist">
       <FlashList
+        ref={listRef}
         horizontal
         data={groups}
         keyExtractor={(group) => group.id}
@@ -78,7 +88,7 @@ export function GroupStrip({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
         renderItem={({ item }) => (
-          <GroupTab group={item} isSelected={item.id === selectedGroupId} onSelect={onSelect} />
+          <GroupTab group={item} isSelected={item.id === selectedGroupId} onSelect={selectGroup} />
         )}
       />
     </View>

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { OfflineNotice } from '@/feedback'
 import { formatNumber } from '@/intl'
@@ -11,8 +11,8 @@ import type { PracticeDetail } from '../operations/getPracticeDetail'
 import { PracticeRings } from './PracticeRings'
 import { WeekMarks } from './WeekMarks'
 
-/** Narrower than this, the title and the week marks take a row to themselves. */
-const MIN_COLUMN_WIDTH = 190
+/** With less width at the standard font size, the title and the week marks each take a whole row. */
+const MIN_COLUMN_WIDTH = 152
 
 function SourceCaption({
   bookTitle,
@@ -29,6 +29,7 @@ function SourceCaption({
 export function PracticeHeader({ detail }: { detail: PracticeDetail }): ReactElement {
   const { t } = useLingui()
   const navigation = useNavigation()
+  const { fontScale } = useWindowDimensions()
   const { practice, source, weekMarks } = detail
   const { checkOffCount } = practice
   const target = { type: 'practice', id: practice.id } as const
@@ -36,7 +37,7 @@ export function PracticeHeader({ detail }: { detail: PracticeDetail }): ReactEle
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={styles.column(fontScale)}>
           {source && <SourceCaption {...source} />}
           <Text variant="displayMd" isHeading>
             {practice.title}
@@ -46,7 +47,7 @@ export function PracticeHeader({ detail }: { detail: PracticeDetail }): ReactEle
       </View>
       <Text color="secondary">{practice.why}</Text>
       <Card style={styles.week}>
-        <View style={styles.column}>
+        <View style={styles.column(fontScale)}>
           <WeekMarks marks={weekMarks} stat={practice.stat} size="large" />
         </View>
         <View accessible style={styles.count}>
@@ -77,8 +78,13 @@ const styles = StyleSheet.create((theme) => {
   return {
     header: { gap: theme.space.md },
     row: { ...row, alignItems: 'flex-start', gap: theme.space.sm },
-    column: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH, gap: theme.space.xxs },
-    week: { ...row, justifyContent: 'center', columnGap: theme.space.xl, rowGap: theme.space.xs },
+    column: (fontScale: number) => ({
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: MIN_COLUMN_WIDTH * fontScale,
+      gap: theme.space.xxs,
+    }),
+    week: { ...row, justifyContent: 'center', columnGap: theme.space.md, rowGap: theme.space.xs },
     count: { alignItems: 'center' },
     journalHeading: { ...row, justifyContent: 'space-between', columnGap: theme.space.xs },
   }

@@ -36,7 +36,7 @@ export function PracticeRow({ summary }: { summary: PracticeSummary }): ReactEle
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
-  text: { flex: 1, gap: 2, paddingVertical: theme.space.xl },
+  text: { flex: 1, gap: 2, paddingVertical: theme.space.lg },
   week: {
     flexDirection: 'row',
     flexWrap: 'wrap',

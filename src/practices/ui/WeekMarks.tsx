@@ -29,7 +29,7 @@ interface WeekMarksProps {
 export function WeekMarks({ marks, stat, size }: WeekMarksProps): ReactElement {
   const label = useWeekLabel(marks)
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
+    <View accessible role="img" aria-label={label} style={styles.row(size === 'small')}>
       {marks.map(({ date, isToday, state }) => (
         <View key={date} style={styles.day}>
           {size === 'large' && (
@@ -49,7 +49,11 @@ export function WeekMarks({ marks, stat, size }: WeekMarksProps): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: theme.space.xs },
+  row: (hasGap: boolean) => ({
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: hasGap ? theme.space.xs : 0,
+  }),
   day: { alignItems: 'center', gap: theme.space.xxs },
   mark: (state: WeekMark['state'], stat: Stat, size: number) => {
     const isStatColored = state === 'done' || state === 'due'
