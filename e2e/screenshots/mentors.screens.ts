@@ -19,10 +19,13 @@ import {
 } from '../support/todaySteps'
 
 const ALL_SIZES = { small: true, largeText: true }
+const MODEL_TIMEOUT = { timeout: 60_000 }
 const LONG_MESSAGE = 'I keep starting over, and each time I promise that it will be different. '
 
 async function expectRemainingCount(page: Page, count: number) {
-  await expect(page.getByText(new RegExp(`^${count} of \\d+ messages left today`))).toBeVisible()
+  await expect(page.getByText(new RegExp(`^${count} of \\d+ messages left today`))).toBeVisible(
+    MODEL_TIMEOUT,
+  )
 }
 
 test('chat with paid access', async ({ page, errorLog }) => {
@@ -83,6 +86,7 @@ test('chat on the free tier', async ({ page }) => {
 
   await getButton(page, 'Go to today’s tasks').click()
   await saveReflectNote(page)
+  await expect(getButton(page, 'Reply to Marcus')).toBeVisible(MODEL_TIMEOUT)
   await getButton(page, 'Reply to Marcus').click()
   await sendMessage(page, 'One page. Even half of one.')
   await expectRemainingCount(page, 2)

@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { type ChatAllowance, getChatAllowance } from '@domain/access'
 import { readLocal, type Session } from '@/session'
+import { type ChatAllowance, getChatAllowance } from '@domain/access'
 
 export function chatAllowanceQuery(session: Session): UseQueryOptions<ChatAllowance> {
   return queryOptions<ChatAllowance>({

@@ -1,10 +1,10 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
+import { listChildRecords, type RecordPage } from '@/data'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import { getChatMessageId } from '@domain/api'
 import { getLocalDate } from '@domain/calendar'
 import { getDay, getSealQuestionId, type MentorMessage } from '@domain/records'
 import { findSealQuestion } from '@domain/today'
-import { listChildRecords, type RecordPage } from '@/data'
-import { type LocalReader, readLocal, type Session } from '@/session'
 import { listUnsentMessages, type UnsentMessage } from './unsentMessages'
 
 /** A paid day's 50 messages with their answers, so the break notice sees a whole conversation. */

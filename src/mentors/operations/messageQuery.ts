@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import type { MentorMessage } from '@domain/records'
 import { readLocal, type Session } from '@/session'
+import type { MentorMessage } from '@domain/records'
 
 export function messageQuery(
   session: Session,

@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getProgress, type Progress } from '@domain/records'
 import { readLocal, type Session } from '@/session'
+import { getProgress, type Progress } from '@domain/records'
 
 export function progressQuery(session: Session): UseQueryOptions<Progress> {
   return queryOptions<Progress>({

@@ -1,5 +1,5 @@
-import type { CallableRequest } from '@domain/api'
 import { callServer, type Session } from '@/session'
+import type { CallableRequest } from '@domain/api'
 
 export type ReportReason = CallableRequest<'reportMentorMessage'>['reason']
 

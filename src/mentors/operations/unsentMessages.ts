@@ -1,5 +1,3 @@
-import { getChatMessageId } from '@domain/api'
-import { detectCrisisLanguage } from '@domain/safety'
 import {
   type Connection,
   createRecordSet,
@@ -9,6 +7,8 @@ import {
   setLocalValue,
 } from '@/data'
 import { getMoment, type Session } from '@/session'
+import { getChatMessageId } from '@domain/api'
+import { detectCrisisLanguage } from '@domain/safety'
 
 /** A chat message that is on this device only, until the server has stored it. */
 export interface UnsentMessage {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { getMentor } from '@domain/mentors'
 import { Medallion } from '@/ui'
+import { getMentor } from '@domain/mentors'
 
 export function MentorMedallion(props: { mentorId: string; size: number }): ReactElement {
   return <Medallion {...props} tier={getMentor(props.mentorId).tier} />

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getMentor } from '@domain/mentors'
 import { useIsOnline } from '@/session'
 import { OutlineRing, Spinner, Text, useThemeColors } from '@/ui'
+import { getMentor } from '@domain/mentors'
 import { MentorMedallion } from './MentorMedallion'
 
 const RING_SIZE = 56

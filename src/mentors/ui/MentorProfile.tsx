@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Mentor } from '@domain/mentors'
 import { Contour, Medallion, Reveal, Text } from '@/ui'
+import type { Mentor } from '@domain/mentors'
+
+const MAX_MEDALLION_SIZE = 132
+/** Keeps a sheet's buttons on the screen of a small phone. */
+const MEDALLION_HEIGHT_RATIO = 0.155
 
 interface MentorProfileProps {
   mentor: Mentor
@@ -23,11 +27,16 @@ export function MentorProfile({
   children,
 }: MentorProfileProps): ReactElement {
   const { stat } = mentor.unlockRule
+  const size = Math.min(useWindowDimensions().height * MEDALLION_HEIGHT_RATIO, MAX_MEDALLION_SIZE)
   return (
     <View style={styles.profile}>
       <Reveal effect={isCelebrated ? 'spring' : 'fade'}>
-        <Contour size={isCelebrated ? 228 : 200} ringCount={isCelebrated ? 7 : 5} color={stat}>
-          <Medallion mentorId={mentor.id} tier={mentor.tier} size={132} isLocked={isLocked} />
+        <Contour
+          size={size * (isCelebrated ? 1.7 : 1.5)}
+          ringCount={isCelebrated ? 7 : 5}
+          color={stat}
+        >
+          <Medallion mentorId={mentor.id} tier={mentor.tier} size={size} isLocked={isLocked} />
         </Contour>
       </Reveal>
       <View>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
-import type { UnlockRule } from '@domain/mentors'
 import { useStatNames } from '@/ui'
+import type { UnlockRule } from '@domain/mentors'
 
 /** Returns "Mind level 4". */
 export function useLevelCondition({ stat, minLevel }: UnlockRule): string {

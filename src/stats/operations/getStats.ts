@@ -1,7 +1,7 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getProgress, type Progress } from '@domain/records'
 import { type LocalReader, readLocal, type Session } from '@/session'
 import { getStreakSummary, type StreakSummary } from '@/streak'
+import { getProgress, type Progress } from '@domain/records'
 
 export interface Stats {
   progress: Progress

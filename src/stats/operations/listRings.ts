@@ -1,9 +1,9 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import { countDaysBetween, getLatestDates } from '@domain/calendar'
 import { getDay, getDayId, getStreak, type Stat, type StatPoints, STATS } from '@domain/records'
 import { truncateText } from '@domain/text'
 import { findDayQuote } from '@domain/today'
-import { type LocalReader, readLocal, type Session } from '@/session'
 
 const MAX_RING_COUNT = 30
 const MAX_QUOTE_GRAPHEMES = 200

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { MENTORS } from '@domain/mentors'
 import { MentorMedallion } from '@/mentors'
 import { Card, Icon, Text } from '@/ui'
+import { MENTORS } from '@domain/mentors'
 
 const MAX_MEDALLION_COUNT = 3
 

@@ -3,9 +3,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { findNextMilestone, type Milestone, MILESTONES } from '@domain/progress'
 import { useMilestoneNames } from '@/streak'
 import { ProgressRing, Seal, Text } from '@/ui'
+import { findNextMilestone, type Milestone, MILESTONES } from '@domain/progress'
 
 const MARKER_SIZE = 56
 const LINE_HEIGHT = 2

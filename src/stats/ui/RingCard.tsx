@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { STATS } from '@domain/records'
 import { formatLongDate } from '@/intl'
 import { Card, IconButton, PointsLabel, Text } from '@/ui'
+import { STATS } from '@domain/records'
 import type { HistoryRing } from '../operations/listRings'
 
 interface RingCardProps {

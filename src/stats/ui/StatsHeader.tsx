@@ -34,7 +34,9 @@ export function StatsHeader({ sealedDayCount }: { sealedDayCount: number }): Rea
         {hasRings ? (
           <View style={styles.summary}>
             <View accessible style={styles.count}>
-              <Text variant="numeral">{formatNumber(sealedDayCount)}</Text>
+              <Text variant="numeral" numberOfLines={1} adjustsFontSizeToFit>
+                {formatNumber(sealedDayCount)}
+              </Text>
               <Text>{plural(sealedDayCount, { one: 'day sealed', other: 'days sealed' })}</Text>
             </View>
             <RingHistoryLink />

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Mentor } from '@domain/mentors'
 import { Contour, Text } from '@/ui'
+import type { Mentor } from '@domain/mentors'
 import { MentorMedallion } from '../MentorMedallion'
 
 export function AiDisclosureText({ mentor: { displayName } }: { mentor: Mentor }): ReactElement {

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { type ChatAllowance, PAID_CHAT_LIMIT } from '@domain/access'
-import type { Mentor } from '@domain/mentors'
 import type { StackNavigation } from '@/routes'
 import { Button, Card, DotMeter, Text } from '@/ui'
+import { type ChatAllowance, PAID_CHAT_LIMIT } from '@domain/access'
+import type { Mentor } from '@domain/mentors'
 import { useNeedsTaskText } from './useNeedsTaskText'
 
 export function GoToTasksButton(): ReactElement {

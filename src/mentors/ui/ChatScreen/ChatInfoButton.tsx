@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Mentor } from '@domain/mentors'
 import { useSession } from '@/session'
 import { Button, IconButton, ListRow, Sheet } from '@/ui'
+import type { Mentor } from '@domain/mentors'
 
 export function ChatInfoButton({ mentor }: { mentor: Mentor }): ReactElement {
   const { t } = useLingui()

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { getMentor } from '@domain/mentors'
 import type { RouteProps } from '@/routes'
 import { useUser } from '@/session'
+import { getMentor } from '@domain/mentors'
 import { AiRepliesOffScreen } from '../AiRepliesOffScreen'
 import { Conversation } from './Conversation'
 

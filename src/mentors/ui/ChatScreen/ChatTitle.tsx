@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Mentor } from '@domain/mentors'
 import { Text } from '@/ui'
+import type { Mentor } from '@domain/mentors'
 import { MentorMedallion } from '../MentorMedallion'
 
 /** The bar does not scroll, so its text leaves room for the thread at large font sizes. */

@@ -4,14 +4,14 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { Keyboard, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { ChatAllowance } from '@domain/access'
-import type { Mentor } from '@domain/mentors'
-import { detectCrisisLanguage } from '@domain/safety'
-import { CHAT_MESSAGE_LIMIT, countGraphemes, isWithinLimit } from '@domain/text'
 import { OfflineNotice, useErrorToast } from '@/feedback'
 import { useDraft } from '@/notes'
 import { useIsOnline, useSession } from '@/session'
 import { DotMeter, IconButton, Notice, Text } from '@/ui'
+import type { ChatAllowance } from '@domain/access'
+import type { Mentor } from '@domain/mentors'
+import { detectCrisisLanguage } from '@domain/safety'
+import { CHAT_MESSAGE_LIMIT, countGraphemes, isWithinLimit } from '@domain/text'
 import {
   getChatDraftKey,
   submitChatDraft,

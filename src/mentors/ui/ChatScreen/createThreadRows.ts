@@ -1,5 +1,5 @@
-import type { ChatAllowance } from '@domain/access'
 import { formatRelativeDay } from '@/intl'
+import type { ChatAllowance } from '@domain/access'
 import { findBreakMessageIds } from '../../operations/findBreakMessageIds'
 import type { ThreadMessage } from '../../operations/getThreadPage'
 import type { UnsentMessage } from '../../operations/unsentMessages'

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Mentor } from '@domain/mentors'
 import { useUser } from '@/session'
 import { Medallion, OutlineRing, Pressable, Text, useThemeColors } from '@/ui'
+import type { Mentor } from '@domain/mentors'
 import { useLevelCondition } from '../useLevelCondition'
 
 const MEDALLION_SIZE = 76
@@ -34,6 +34,7 @@ export function MentorTile({ mentor, isLocked, onPress }: MentorTileProps): Reac
 
   return (
     <Pressable
+      accessibilityRole="button"
       aria-label={isLocked ? t`${displayName}, locked, ${condition}` : `${displayName}, ${status}`}
       onPress={onPress}
       style={styles.tile}

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { type ColorName, Divider, Icon, ListRow, ProgressRing } from '@/ui'
 import type { UnlockRule } from '@domain/mentors'
 import { getLevel, POINTS_PER_LEVEL } from '@domain/progress'
 import type { Progress } from '@domain/records'
-import { type ColorName, Divider, Icon, ListRow, ProgressRing } from '@/ui'
 import { useLevelCondition } from '../useLevelCondition'
 
 interface ConditionRowProps {
