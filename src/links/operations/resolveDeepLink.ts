@@ -1,7 +1,7 @@
+import type { LocalReader } from '@/session'
 import type { DeepLink } from '@domain/links'
 import { getTaskState } from '@domain/plans'
 import { getDay, getUser } from '@domain/records'
-import type { LocalReader } from '@/session'
 
 async function isTaskVisible({ records, date }: LocalReader, taskId: string): Promise<boolean> {
   const task = await records.find('task', taskId)

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { parseDeepLink } from '@domain/links'
 import type { Links } from '@/services'
 import { readLocal, useSession, useSessionStore } from '@/session'
+import { parseDeepLink } from '@domain/links'
 import { resolveDeepLink } from '../operations/resolveDeepLink'
 
 // The system keeps reporting the launch URL, which must not open again for a later account.

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro'
+import { formatDayAndMonth } from '@/intl'
 import { countDaysBetween } from '@domain/calendar'
 import { getMentor } from '@domain/mentors'
 import type { Note } from '@domain/records'
 import { collapseWhitespace, truncateText } from '@domain/text'
-import { formatDayAndMonth } from '@/intl'
 import type { ReminderQuote } from './findReminderQuote'
 
 const MAX_QUOTE_GRAPHEMES = 140

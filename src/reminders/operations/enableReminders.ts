@@ -1,7 +1,7 @@
 import type { ReminderPermission } from '@/services'
 import type { Session } from '@/session'
+import { reminderPermissionQuery } from './reminderPermissionQuery'
 import { updateReminderSettings } from './updateReminderSettings'
-import { reminderPermissionQuery } from './useReminderPermission'
 
 export const DEFAULT_REMINDER_TIME = '08:00'
 

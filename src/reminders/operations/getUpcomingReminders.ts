@@ -1,8 +1,8 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import { addDays, getEffectiveDate, getZonedTimestamp } from '@domain/calendar'
 import { getDateStatus } from '@domain/progress'
 import { getStreak, getUser } from '@domain/records'
-import { type LocalReader, readLocal, type Session } from '@/session'
 import { composeReminderText, type ReminderText } from './composeReminderText'
 import { findReminderQuote } from './findReminderQuote'
 

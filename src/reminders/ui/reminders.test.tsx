@@ -1,9 +1,10 @@
+import '@/ui/configureStyleSheet'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
-import { SYSTEM_SETTINGS_URL } from '@dev/fakes/createFakeLinks'
-import { findDayQuote } from '@domain/today'
 import { deleteNote } from '@/notes'
 import { createSessionStore } from '@/session'
+import { SYSTEM_SETTINGS_URL } from '@dev/fakes/createFakeLinks'
+import { findDayQuote } from '@domain/today'
 import { completeTasks, createTestAccount, readAgenda, sealToday } from '@test/harness'
 import { flushUpdates, renderRoute } from '@test/harness/renderApp'
 

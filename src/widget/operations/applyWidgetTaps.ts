@@ -1,7 +1,7 @@
+import { dispatch, type Session } from '@/session'
 import { getEffectiveDate, getLaterDate } from '@domain/calendar'
 import { AppError } from '@domain/errors'
 import { parseWidgetTap, type WidgetTap } from '@domain/widget'
-import { dispatch, type Session } from '@/session'
 
 async function applyTap(session: Session, tap: WidgetTap): Promise<void> {
   // The device's clock may have been set back since the tap.

@@ -1,12 +1,12 @@
 import { plural, t } from '@lingui/core/macro'
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import { addDays, getReleaseTime, getUtcOffsetMinutes } from '@domain/calendar'
 import { getTaskUrl } from '@domain/links'
 import { getStreakStatus } from '@domain/progress'
 import { getLibrary, getStreak, type Task } from '@domain/records'
 import { type Agenda, canSealDay, getAgenda } from '@domain/today'
 import type { WidgetEntry, WidgetMessage, WidgetTask, WidgetTimeline } from '@domain/widget'
-import { type LocalReader, readLocal, type Session } from '@/session'
 
 // Without the app, nothing changes after the third release: by then an unrescued streak has lapsed.
 const ENTRY_COUNT = 4
