@@ -1,3 +1,3 @@
 export * from './command'
-export { MAX_PRACTICE_COUNT } from './rules/practices'
+export { getCheckOffAwardId, MAX_PRACTICE_COUNT } from './rules/practices'
 export * from './runCommand'

@@ -1,4 +1,4 @@
-import { min } from 'date-fns/min'
+import { clamp } from 'date-fns/clamp'
 import { parseInput } from '../errors'
 import { getUser, type RecordSet } from '../records'
 import { commandEnvelopeSchema, type CommandType, type Payload, PAYLOAD_SCHEMAS } from './command'
@@ -55,7 +55,7 @@ export async function runCommand(records: RecordSet, command: unknown, now: Date
     const context = {
       records: commandRecords,
       commandId: id,
-      occurredAt: min<Date>([occurredAt, now]),
+      occurredAt: clamp(new Date(occurredAt), { start: new Date(user.createdAt), end: now }),
       timeZone,
       now,
     }

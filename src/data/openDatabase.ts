@@ -34,6 +34,10 @@ async function runTransaction<Result>(
 
 async function migrate(driver: SqlDriver): Promise<void> {
   const version = Number((await driver.execute('PRAGMA user_version', []))[0]?.[0])
+  // Writing with an older schema could corrupt what a later release stored.
+  if (version > MIGRATIONS.length) {
+    throw new Error(`user_version ${version} exceeds the latest migration, ${MIGRATIONS.length}`)
+  }
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue
     await runTransaction(driver, async () => {

@@ -82,11 +82,11 @@ export async function scheduleChapter(
   await releaseChapter(context, chapter, { openedOn: date, releaseDate: date })
 }
 
-/** Takes back a plan's chapter that is scheduled but not yet released, with its allowance. */
+/** Takes back a plan's chapter that is not yet released at `occurredAt`, with its allowance. */
 export async function unscheduleChapter(context: CommandContext, plan: Plan): Promise<void> {
-  const { records, now, timeZone } = context
+  const { records, occurredAt, timeZone } = context
   const chapter = await records.find('chapter', getChapterId(plan.book.id, plan.openedChapterCount))
-  const date = getEffectiveDate(now, timeZone)
+  const date = getEffectiveDate(occurredAt, timeZone)
   if (!chapter?.releaseDate || chapter.releaseDate <= date) return
   if (!chapter.taskIds.every((id) => plan.unfinishedTaskIds.includes(id))) return
 

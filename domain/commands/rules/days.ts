@@ -1,4 +1,4 @@
-import { addDays, getEffectiveDate, getUtcOffsetMinutes } from '../../calendar'
+import { addDays, getEffectiveDate, getLaterDate, getUtcOffsetMinutes } from '../../calendar'
 import { AppError } from '../../errors'
 import { addSealedDate, canRescueDate, getDateStatus, POINTS } from '../../progress'
 import { getDay, getStreak, getUser } from '../../records'
@@ -24,6 +24,15 @@ async function tryScheduleChapter(
   }
 }
 
+/**
+ * Whether the seal waited in an outbox until its date had ended. The device has checked its tasks.
+ * A conflict with another device may have voided them since, too late for the user to do another.
+ */
+function isDelayedSeal({ occurredAt, now, timeZone }: CommandContext, date: string): boolean {
+  const actionDate = getLaterDate(date, getEffectiveDate(occurredAt, timeZone))
+  return actionDate < getEffectiveDate(now, timeZone)
+}
+
 export async function sealDay(
   context: CommandContext,
   { date, nextChapterId }: Payload<'sealDay'>,
@@ -32,7 +41,7 @@ export async function sealDay(
   await assertValidDate(context, date)
   const day = await getDay(records, date)
   if (day.sealed) return
-  if (!(await canSealDay(records, day, occurredAt))) {
+  if (!(await canSealDay(records, day, occurredAt)) && !isDelayedSeal(context, date)) {
     throw new AppError('day-incomplete', `Date ${date} has no completed task`)
   }
 

@@ -1,6 +1,6 @@
 import { AppError } from '../../errors'
 import { POINTS } from '../../progress'
-import { getManifest, getPracticeId } from '../../records'
+import { getManifest, getPracticeId, type Practice } from '../../records'
 import type { Payload } from '../command'
 import type { CommandContext } from '../CommandContext'
 import { grantAward, revokeAward, updateDayActivity } from './awards'
@@ -55,6 +55,10 @@ export async function keepPractice(
   })
 }
 
+export function getCheckOffAwardId(practice: Practice, date: string): string {
+  return `award:checkOff:${practice.sourceTaskId}:${date}`
+}
+
 export async function setCheckOff(
   context: CommandContext,
   { practiceId, date, checked }: Payload<'setCheckOff'>,
@@ -62,7 +66,7 @@ export async function setCheckOff(
   const { records } = context
   await assertValidDate(context, date)
   const practice = await records.get('practice', practiceId)
-  const awardId = `award:checkOff:${practice.sourceTaskId}:${date}`
+  const awardId = getCheckOffAwardId(practice, date)
   const award = await records.find('award', awardId)
   if (checked === (award !== null)) return
 
