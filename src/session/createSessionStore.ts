@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Services } from '@/services'
 import { closeSession, getDatabaseName, openSession } from './openSession'
@@ -49,48 +50,57 @@ export function createSessionStore(services: Services): SessionStore {
     await services.widgetStorage.removeTaps(await services.widgetStorage.readTaps())
   }
 
+  async function restore(): Promise<void> {
+    if (findSession()) return
+    try {
+      const userId = await services.keyValueStorage.getItem(ACTIVE_USER_ID_KEY)
+      if (userId === null) state.setState({ status: 'signedOut' }, true)
+      else await activate(await openSession(services, userId), false)
+    } catch (error) {
+      services.crashReporter.reportError(error)
+      state.setState({ status: 'failed' }, true)
+    }
+  }
+
+  async function start(userId: string, isNewAccount: boolean): Promise<void> {
+    const previousSession = findSession()
+    if (previousSession?.userId === userId) return previousSession.sync.requestSync()
+
+    const session = await openSession(services, userId)
+    await services.keyValueStorage.setItem(ACTIVE_USER_ID_KEY, userId)
+    try {
+      if (previousSession) await clearDevice(previousSession)
+    } finally {
+      await activate(session, isNewAccount)
+    }
+  }
+
+  async function close(): Promise<void> {
+    const session = findSession()
+    state.setState({ status: 'loading' }, true)
+    if (session) await closeSession(session)
+  }
+
+  async function end(): Promise<void> {
+    const session = findSession()
+    await services.authentication.signOut()
+    await services.keyValueStorage.removeItem(ACTIVE_USER_ID_KEY)
+    try {
+      if (session) await clearDevice(session)
+    } finally {
+      state.setState({ status: 'signedOut' }, true)
+    }
+  }
+
+  // Overlapping calls, such as from a double tap, would open one database twice.
+  const mutex = new Mutex()
+
   return {
     state,
-
-    async restore() {
-      try {
-        const userId = await services.keyValueStorage.getItem(ACTIVE_USER_ID_KEY)
-        if (userId === null) state.setState({ status: 'signedOut' }, true)
-        else await activate(await openSession(services, userId), false)
-      } catch (error) {
-        services.crashReporter.reportError(error)
-        state.setState({ status: 'failed' }, true)
-      }
-    },
-
-    async start(userId, { isNewAccount } = { isNewAccount: false }) {
-      const previousSession = findSession()
-      if (previousSession?.userId === userId) return previousSession.sync.requestSync()
-
-      const session = await openSession(services, userId)
-      await services.keyValueStorage.setItem(ACTIVE_USER_ID_KEY, userId)
-      try {
-        if (previousSession) await clearDevice(previousSession)
-      } finally {
-        await activate(session, isNewAccount)
-      }
-    },
-
-    async close() {
-      const session = findSession()
-      state.setState({ status: 'loading' }, true)
-      if (session) await closeSession(session)
-    },
-
-    async end() {
-      const session = findSession()
-      await services.authentication.signOut()
-      await services.keyValueStorage.removeItem(ACTIVE_USER_ID_KEY)
-      try {
-        if (session) await clearDevice(session)
-      } finally {
-        state.setState({ status: 'signedOut' }, true)
-      }
-    },
+    restore: () => mutex.runExclusive(restore),
+    start: (userId, options) =>
+      mutex.runExclusive(() => start(userId, options?.isNewAccount ?? false)),
+    close: () => mutex.runExclusive(close),
+    end: () => mutex.runExclusive(end),
   }
 }

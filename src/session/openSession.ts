@@ -1,6 +1,6 @@
 import { createRecordSet, openDatabase } from '@/data'
 import type { Services } from '@/services'
-import { createSyncEngine } from '@/sync'
+import { type BatchSizes, createSyncEngine } from '@/sync'
 import { createQueryClient, refreshQueries } from './queryClient'
 import { getMoment, type Session } from './Session'
 
@@ -16,13 +16,18 @@ export async function closeSession(session: Session): Promise<void> {
  * Opens the account's database. It needs the network only on a device that has never held the
  * account. Background sync begins with `session.sync.start()`.
  */
-export async function openSession(services: Services, userId: string): Promise<Session> {
+export async function openSession(
+  services: Services,
+  userId: string,
+  batchSizes?: BatchSizes,
+): Promise<Session> {
   const database = await openDatabase(await services.sqlStorage.open(getDatabaseName(userId)))
   const queryClient = createQueryClient()
   const sync = createSyncEngine({
     userId,
     database,
     services,
+    batchSizes,
     getMoment: () => getMoment({ services }),
     onRecordsChanged: (types) => void refreshQueries(queryClient, types),
   })

@@ -10,7 +10,10 @@ import { createRetryLoop, type RetryLoop } from './createRetryLoop'
 import { pullCurrentRecords } from './pullCurrentRecords'
 import { pullRecords } from './pullRecords'
 import { pushCommands } from './pushCommands'
-import type { SyncContext } from './SyncContext'
+import type { BatchSizes, SyncContext } from './SyncContext'
+
+/** 25 of the largest notes stay under a callable's request size limit. */
+const DEFAULT_BATCH_SIZES: BatchSizes = { commandsPerPush: 25, recordsPerPage: 300 }
 
 export interface SyncStatus {
   isOnline: boolean
@@ -40,6 +43,7 @@ interface SyncEngineOptions {
   userId: string
   database: Database
   services: Services
+  batchSizes?: BatchSizes
   getMoment(): Moment
   onRecordsChanged(types: RecordType[]): void
 }
@@ -56,6 +60,12 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     userId,
     database,
     backend: services.backend,
+    batchSizes: options.batchSizes ?? DEFAULT_BATCH_SIZES,
+    async assertSignedIn() {
+      if ((await services.authentication.getUserId()) !== userId) {
+        throw new AppError('unauthenticated', 'The auth session does not belong to userId')
+      }
+    },
     onRecordsChanged,
     onCommandRejected: (code) => status.setState({ rejection: { code } }),
     onHistoryProgress: (historyProgress) => status.setState({ historyProgress }),
@@ -76,10 +86,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   function synchronize(): Promise<void> {
     return mutex.runExclusive(async () => {
       try {
-        // Otherwise this account's commands would be applied to whoever is signed in.
-        if ((await services.authentication.getUserId()) !== userId) {
-          throw new AppError('unauthenticated', 'The auth session does not belong to userId')
-        }
+        await context.assertSignedIn()
         do await pushCommands(context)
         while (!(await pullRecords(context)))
         status.setState({ isOnline: true, accountProblem: null })

@@ -1,2 +1,3 @@
 export * from './createSyncEngine'
 export { countOutboxEntries, enqueueCommands } from './outbox'
+export type { BatchSizes } from './SyncContext'

@@ -1,5 +1,7 @@
 import { addDays, type Moment } from '@domain/calendar'
+import { getCheckOffAwardId } from '@domain/commands'
 import { AppError } from '@domain/errors'
+import { getChecklist } from '@domain/plans'
 import {
   ACCOUNT_RECORD_IDS,
   getDay,
@@ -10,6 +12,25 @@ import {
 import { findDayQuote, findMorningLine, getAgenda, getCurrentDate } from '@domain/today'
 import { writeRecords } from '@/data'
 import type { SyncContext } from './SyncContext'
+
+/** Loads the tasks that the user can reach on `date`, and those that a seal would release. */
+async function loadAgenda(records: RecordSet, date: string): Promise<void> {
+  const { day, openTasks, earlierTaskIds, nextChapters } = await getAgenda(records, date)
+  await records.preload([
+    ...day.taskNoteIds,
+    ...earlierTaskIds,
+    ...nextChapters.flatMap(({ chapter }) => chapter.taskIds),
+  ])
+  const earlierTasks = await records.findMany('task', earlierTaskIds)
+  await records.preload(earlierTasks.map((task) => task.chapterId))
+  await Promise.all(openTasks.map((task) => getChecklist(records, task)))
+}
+
+/** A check-off can be undone only on a device that holds its award. */
+async function loadPractices(records: RecordSet, date: string): Promise<void> {
+  const practices = await records.findMany('practice', (await getManifest(records)).practiceIds)
+  await records.preload(practices.map((practice) => getCheckOffAwardId(practice, date)))
+}
 
 /** Copies what Today shows to an empty database, so that it is usable before the history arrives. */
 export async function pullCurrentRecords(
@@ -30,8 +51,8 @@ export async function pullCurrentRecords(
   const date = await getCurrentDate(records, moment)
   const [previousDay] = await Promise.all([
     getDay(records, addDays(date, -1)),
-    getAgenda(records, date),
-    records.preload((await getManifest(records)).practiceIds),
+    loadAgenda(records, date),
+    loadPractices(records, date),
   ])
   await Promise.all([findDayQuote(records, previousDay), findMorningLine(records, previousDay)])
 

@@ -7,7 +7,6 @@ import { countOutboxEntries } from './outbox'
 import type { SyncContext } from './SyncContext'
 
 const PULL_STATE_KEY = 'pullState'
-const PAGE_SIZE = 300
 const DIRTY_BATCH_SIZE = 30
 
 interface PullState {
@@ -36,18 +35,21 @@ async function applyServerRecords(
 }
 
 async function pullPages(context: SyncContext, revision: number): Promise<boolean> {
-  const { userId, database, backend } = context
+  const { userId, database, backend, batchSizes } = context
   let state = (await database.read((connection) =>
     getLocalValue<PullState>(connection, PULL_STATE_KEY),
   )) ?? { cursor: null, isComplete: false }
   if (state.isComplete && state.cursor?.revision === revision) return true
 
   do {
-    const page = await backend.listRecords(userId, state.cursor, PAGE_SIZE)
+    if (!state.isComplete) {
+      context.onHistoryProgress(Math.min(1, (state.cursor?.revision ?? 0) / revision))
+    }
+    const page = await backend.listRecords(userId, state.cursor, batchSizes.recordsPerPage)
     const last = page.at(-1)
     const nextState: PullState = {
       cursor: last ? { revision: last.revision, id: last.record.id } : state.cursor,
-      isComplete: page.length < PAGE_SIZE,
+      isComplete: page.length < batchSizes.recordsPerPage,
     }
     const records = page.map(({ record }) => record)
     const isApplied = await applyServerRecords(context, records, (connection) =>
@@ -55,10 +57,8 @@ async function pullPages(context: SyncContext, revision: number): Promise<boolea
     )
     if (!isApplied) return false
     state = nextState
-    context.onHistoryProgress(
-      state.isComplete ? null : Math.min(1, (last?.revision ?? 0) / revision),
-    )
   } while (!state.isComplete)
+  context.onHistoryProgress(null)
   return true
 }
 

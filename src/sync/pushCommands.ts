@@ -9,9 +9,6 @@ import {
 import { listOutboxEntries, removeOutboxEntries } from './outbox'
 import type { SyncContext } from './SyncContext'
 
-/** Keeps a batch of the largest notes under a callable's request size limit. */
-const BATCH_SIZE = 25
-
 /** The server accepts every valid note. Should it refuse one, the text returns to its editor. */
 async function restoreDraft(connection: Connection, command: Command): Promise<void> {
   if (command.type !== 'saveNote' && command.type !== 'editNote') return
@@ -25,13 +22,17 @@ async function restoreDraft(connection: Connection, command: Command): Promise<v
 
 /** Sends the outbox in order until it is empty. An entry leaves only once the server answered it. */
 export async function pushCommands(context: SyncContext): Promise<void> {
-  const { database, backend } = context
+  const { database, backend, batchSizes } = context
   for (;;) {
-    const entries = await database.read((connection) => listOutboxEntries(connection, BATCH_SIZE))
+    const entries = await database.read((connection) =>
+      listOutboxEntries(connection, batchSizes.commandsPerPush),
+    )
     const lastEntry = entries.at(-1)
     if (!lastEntry) return
 
     const commands = entries.map((entry) => entry.command)
+    // The user can sign in to another account between two batches.
+    await context.assertSignedIn()
     const { outcomes } = await backend.call('applyCommands', { commands })
     await database.write(async (connection) => {
       for (const [index, command] of commands.entries()) {
