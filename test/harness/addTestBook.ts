@@ -1,7 +1,7 @@
+import type { Clock } from '@domain/calendar'
 import { type ChapterContent, storePlanContent } from '@domain/plans'
 import { getPlanId } from '@domain/records'
-import { commitRecords } from '@functions/store'
-import type { TestServer } from './createTestServer'
+import { commitRecords, type DocumentStore } from '@functions/store'
 
 export const TEST_STEM = 'I lose the most time at'
 
@@ -36,7 +36,7 @@ function createChapter(order: number): ChapterContent {
  * task 2 a Do task for Body: `task:{bookId}:{chapter}:{1 or 2}`.
  */
 export function addTestBook(
-  server: TestServer,
+  server: { store: DocumentStore; clock: Clock },
   userId: string,
   { bookId = 'book', chapterCount = 30 } = {},
 ) {

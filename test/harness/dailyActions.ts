@@ -73,7 +73,7 @@ export async function writeNote(device: TestDevice, target: NoteTarget, text: st
   return note
 }
 
-export function listNotes(device: TestDevice) {
+export function listNotes(device: Pick<TestDevice, 'read'>) {
   return device.read(async ({ connection }) => {
     const rows = await connection.select().from(recordsTable).where(eq(recordsTable.type, 'note'))
     return rows.map((row) => row.data as Note)

@@ -1,4 +1,6 @@
 export * from './addTestBook'
+export * from './createCommand'
+export * from './createSqlFault'
 export * from './createTestDevice'
 export * from './createTestServer'
 export * from './createTestServices'

@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto'
-import { addTestBook, createTestServer } from '@test/harness'
-
-function createCommand(type: string, payload: unknown) {
-  const occurredAt = '2027-03-01T14:00:00.000Z'
-  return { id: randomUUID(), type, occurredAt, timeZone: 'America/New_York', payload }
-}
+import { addTestBook, createCommand, createTestServer } from '@test/harness'
 
 const openChapter = (date = '2027-03-01') =>
   createCommand('openChapter', { chapterId: 'chapter:book:1', date, allowanceDate: date })
@@ -70,4 +64,20 @@ test('when a command is rejected, changes no record', async () => {
   await apply({ ...completeTask(), timeZone: 'Asia/Tokyo' })
 
   expect(server.listRecordDocuments(userId)).toEqual(documents)
+})
+
+test('when the device’s clock predates the account, dates the note at the account’s creation', async () => {
+  const { server, userId, apply } = await createAccount()
+  const payload = { target: { type: 'task', id: 'task:book:1:1' }, text: 'Tea', date: '2027-03-01' }
+
+  await apply(createCommand('saveNote', payload, { occurredAt: '1970-01-01T00:00:00.000Z' }))
+
+  expect(server.listRecords(userId, 'note')[0].createdAt).toBe('2027-03-01T14:00:00.000Z')
+})
+
+test('when the current date has no completed task, rejects its seal', async () => {
+  const { apply } = await createAccount()
+  const seal = createCommand('sealDay', { date: '2027-03-01', nextChapterId: null })
+
+  expect(await apply(seal)).toEqual(['day-incomplete'])
 })
