@@ -1,5 +1,5 @@
 import path from 'node:path'
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import type { ThemeName } from '@/ui'
 import { setThemeOverride } from './devControls'
 import { emulateScreen, SMALL_SCREEN, STANDARD_SCREEN } from './phone'
@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots')
 const THEME_NAMES = (process.env.SCREENSHOT_THEMES ?? 'light,evening,dark').split(
   ',',
 ) as ThemeName[]
-const TRANSITION_DURATION_MS = 400
+const TRANSITION_DURATION_MS = 500
 
 interface CaptureOptions {
   /** Also writes `screenshots/small/<name>.png`, at 320 x 568 in the light theme. */
@@ -22,6 +22,7 @@ async function writeScreenshot(page: Page, directoryName: string, name: string):
   await page.evaluate(() => document.fonts.ready)
   // Reanimated drives its transitions from JavaScript, so Playwright cannot await them.
   await page.waitForTimeout(TRANSITION_DURATION_MS)
+  await expect(page.getByTestId('theme-overlay')).toHaveCSS('opacity', '0')
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directoryName, `${name}.png`) })
 }
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { getButton, getNoteField } from './todaySteps'
 
-export const openTab = (page: Page, name: 'Today' | 'Journal' | 'Manifest') =>
+export const openTab = (page: Page, name: 'Today' | 'Journal' | 'Manifest' | 'Stats') =>
   page.getByRole('tab', { name, exact: true }).click()
 
 export const getNoteRow = (page: Page, text: string) =>

@@ -75,14 +75,17 @@ export async function listChildRecords<Type extends RecordType>(
   }
 }
 
-/** Returns every record of a type that has no parent, such as plans. */
+/** Returns the records of a type that has no parent, such as plans, in descending `sortKey` order. */
 export async function listRecords<Type extends RecordType>(
   connection: Connection,
   type: Type,
+  limit = Number.MAX_SAFE_INTEGER,
 ): Promise<RecordOfType<Type>[]> {
   const rows = await connection
     .select({ data: recordsTable.data })
     .from(recordsTable)
     .where(and(eq(recordsTable.type, type), isNull(recordsTable.parentId)))
+    .orderBy(desc(recordsTable.sortKey))
+    .limit(limit)
   return rows.map((row) => row.data as RecordOfType<Type>)
 }

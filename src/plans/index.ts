@@ -1,4 +1,5 @@
 export * from './ui/chapterOpening/OpenChapterButton'
 export * from './ui/completion/BookCompletionScreen'
+export * from './ui/generation/usePlanPolling'
 export * from './ui/plan/PlanScreen'
 export * from './ui/questionnaire/QuestionnaireScreen'

@@ -17,10 +17,8 @@ export function getPlanState(plan: Plan): PlanState {
 /** Returns every plan, by state and then most recently worked on first. */
 export async function listPlans({ connection }: LocalReader): Promise<Plan[]> {
   const getRank = (plan: Plan): number => PLAN_STATES.indexOf(getPlanState(plan))
-  const getTime = (plan: Plan): number => Date.parse(plan.lastWorkedAt ?? plan.createdAt)
-  return (await listRecords(connection, 'plan')).sort(
-    (plan, other) => getRank(plan) - getRank(other) || getTime(other) - getTime(plan),
-  )
+  const plans = await listRecords(connection, 'plan')
+  return plans.sort((plan, other) => getRank(plan) - getRank(other))
 }
 
 export function plansQuery(session: Session): UseQueryOptions<Plan[]> {

@@ -33,7 +33,7 @@ export interface Today {
   canSeal: boolean
   completions: { task: Task; points: StatPoints }[]
   hasActiveBook: boolean
-  /** The book that the user last started, finished or stopped. Set only when none is active. */
+  /** The book that the user last started or worked on. Set only when none is active. */
   latestPlan: Plan | null
   partOfDay: 'morning' | 'afternoon' | 'evening'
   sealResponse: SealResponse
@@ -54,10 +54,8 @@ async function findMorningBanner(records: RecordSet, date: string): Promise<Morn
 }
 
 async function findLatestPlan(connection: Connection): Promise<Plan | null> {
-  const getTime = (plan: Plan): number =>
-    Date.parse(plan.stoppedAt ?? plan.lastWorkedAt ?? plan.createdAt)
-  const plans = await listRecords(connection, 'plan')
-  return plans.sort((plan, otherPlan) => getTime(plan) - getTime(otherPlan)).at(-1) ?? null
+  const [plan] = await listRecords(connection, 'plan', 1)
+  return plan ?? null
 }
 
 export async function getToday(reader: LocalReader): Promise<Today> {

@@ -46,6 +46,7 @@ export function ThemeProvider({ themeName, children }: ThemeProviderProps): Reac
       {children}
       <View style={styles.overlay}>
         <Animated.View
+          testID="theme-overlay"
           style={[
             { flex: 1, backgroundColor: themes[themeName].color.surface.screen },
             overlayStyle,

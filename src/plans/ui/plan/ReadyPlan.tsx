@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useRef, useState } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { getPlanState, YourBooksSheet } from '@/books'
@@ -17,8 +17,8 @@ import { PlanAction } from './PlanAction'
 import { PlanHeader } from './PlanHeader'
 import { StopBookSheet } from './StopBookSheet'
 
-/** The number of rows that are visible under the header without scrolling. */
-const VISIBLE_ROW_COUNT = 5
+/** With more rows than this before it, the current chapter would start out of view. */
+const MAX_EARLIER_ROW_COUNT = 3
 /** The scroll offset at which the header's title has left the screen. */
 const TITLE_OFFSET = 48
 const LIST_STYLE = { paddingBottom: space.xs }
@@ -33,23 +33,20 @@ export function ReadyPlan({ plan, chapters, isDaySealed }: ReadyPlanProps): Reac
   const { t } = useLingui()
   const navigation = useNavigation<StackNavigation>()
   const opening = useChapterOpening()
-  const listRef = useRef<FlashListRef<ChapterSummary>>(null)
+  const [isExpanded, setIsExpanded] = useState(false)
   const [openSheet, setOpenSheet] = useState<'books' | 'stop' | null>(null)
   const [selectedChapterId, setSelectedChapterId] = useState<string | null>(null)
   const [isTitleHidden, setIsTitleHidden] = useState(false)
   const isActive = getPlanState(plan) === 'active'
   const currentChapter = isActive ? findCurrentChapter(plan, chapters) : undefined
+  const earlierRowCount = currentChapter ? chapters.indexOf(currentChapter) : 0
+  const hiddenCount =
+    isExpanded || earlierRowCount <= MAX_EARLIER_ROW_COUNT ? 0 : earlierRowCount - 1
   const closeSheet = (): void => setOpenSheet(null)
 
   function getPressHandler({ chapter, state }: ChapterSummary): (() => void) | undefined {
     if (state === 'open' || state === 'done') return () => setSelectedChapterId(chapter.id)
     if (state === 'available' && isActive) return () => opening.request(chapter)
-  }
-
-  function scrollToCurrentChapter(): void {
-    const index = currentChapter ? chapters.indexOf(currentChapter) : 0
-    if (index < VISIBLE_ROW_COUNT) return
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false })
   }
 
   function addBook(): void {
@@ -87,15 +84,26 @@ export function ReadyPlan({ plan, chapters, isDaySealed }: ReadyPlanProps): Reac
       footer={<PlanAction plan={plan} currentChapter={currentChapter} isDaySealed={isDaySealed} />}
     >
       <FlashList
-        ref={listRef}
-        data={chapters}
+        data={chapters.slice(hiddenCount)}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={({ chapter }) => chapter.id}
         getItemType={({ state }) => state}
         contentContainerStyle={LIST_STYLE}
         bounces={false}
-        ListHeaderComponent={<PlanHeader plan={plan} />}
+        ListHeaderComponent={
+          <>
+            <PlanHeader plan={plan} />
+            {hiddenCount > 0 && (
+              <Button
+                variant="text"
+                icon="chevron-down"
+                label={t`Show chapters 1 to ${hiddenCount}`}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
+          </>
+        }
         onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_OFFSET)}
-        onLoad={scrollToCurrentChapter}
         renderItem={({ item }) => (
           <ChapterRow
             summary={item}

@@ -5,11 +5,13 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import type { Plan } from '@domain/records'
+import { usePlanPolling } from '@/plans'
 import { BookCover, Button, Contour, EmptyState, Seal } from '@/ui'
 
 /** `plan` is the latest book, which is finished, stopped or not yet generated. */
 export function NoBookView({ plan }: { plan: Plan | null }): ReactElement {
   const { t } = useLingui()
+  const { hasTimedOut } = usePlanPolling(plan)
   if (!plan) {
     return (
       <EmptyState
@@ -44,7 +46,7 @@ export function NoBookView({ plan }: { plan: Plan | null }): ReactElement {
 
   return (
     <EmptyState
-      {...texts[plan.status]}
+      {...texts[hasTimedOut ? 'failed' : plan.status]}
       illustration={
         <Contour
           size={264}

@@ -109,8 +109,8 @@ export function TodayScreen(): ReactElement {
       <OfflineNotice />
       <HistoryNotice />
       <StreakCarePanel summary={today.streak} />
-      {body}
       <FullAccessNotice />
+      {body}
       <ReminderOfferSheet />
     </Screen>
   )
