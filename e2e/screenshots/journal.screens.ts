@@ -20,13 +20,15 @@ test('journal with history', async ({ page, errorLog }) => {
   await expect(page.getByRole('article').first()).toBeVisible()
   await captureScreen(page, 'journal', ALL_SIZES)
 
+  // A real click would focus the button, and the browser would scroll to it once it is recycled.
   await getButton(page, /^Note actions/)
     .first()
-    .click()
+    .dispatchEvent('click')
   await captureScreen(page, 'journal-actions', ALL_SIZES)
   await getButton(page, 'Delete note and reply').click()
   await expect(getButton(page, 'Close')).toBeHidden()
   await captureScreen(page, 'journal-undo')
+  await expect(getButton(page, 'Undo')).toBeHidden()
 
   await page.getByRole('tab', { name: /^Seal notes/ }).click()
   await captureScreen(page, 'journal-seal-notes')

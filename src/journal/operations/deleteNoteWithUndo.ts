@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro'
 import { AppState } from 'react-native'
 import { create } from 'zustand'
-import type { Note } from '@domain/records'
 import { deleteNote } from '@/notes'
 import type { Session } from '@/session'
 import { hideToast, showToast } from '@/ui'
+import type { Note } from '@domain/records'
 
 /**
  * The `version` of each note that the user deleted. A version stays here after its deletion, as a

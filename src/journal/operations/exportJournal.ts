@@ -1,7 +1,7 @@
 import { min } from 'drizzle-orm'
-import { getLocalDate } from '@domain/calendar'
 import { listChildRecords, type RecordPage, recordsTable } from '@/data'
 import { getMoment, type LocalReader, readLocal, type Session } from '@/session'
+import { getLocalDate } from '@domain/calendar'
 import {
   type ExportedEntry,
   formatGroupMarkdown,

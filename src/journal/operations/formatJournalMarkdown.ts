@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro'
+import { formatDateWithYear } from '@/intl'
 import { getMentor } from '@domain/mentors'
 import type { MentorMessage } from '@domain/records'
 import { collapseWhitespace } from '@domain/text'
-import { formatDateWithYear } from '@/intl'
 import { escapeMarkdown } from './escapeMarkdown'
 import type { JournalEntry } from './getJournalEntries'
 

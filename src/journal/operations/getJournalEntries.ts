@@ -1,3 +1,4 @@
+import { getNoteReply, type NoteReply } from '@/notes'
 import type { Book } from '@domain/books'
 import {
   type Chapter,
@@ -12,7 +13,6 @@ import {
   type RecordSet,
   type Task,
 } from '@domain/records'
-import { getNoteReply, type NoteReply } from '@/notes'
 
 /** A note with what it is about. A field is null when it does not apply or has not synced yet. */
 export interface JournalEntry {

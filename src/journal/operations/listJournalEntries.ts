@@ -1,7 +1,8 @@
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
 import { and, desc, eq, type SQL } from 'drizzle-orm'
-import type { Note } from '@domain/records'
 import { recordsTable } from '@/data'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import type { Note } from '@domain/records'
 import { getJournalEntries, type JournalEntry } from './getJournalEntries'
 import {
   getSearchCondition,
@@ -11,10 +12,7 @@ import {
   type NoteFilter,
   PRACTICE_NOTES_GROUP_ID,
 } from './noteFilters'
-import { type Page, type PagedQueryOptions, PAGINATION_OPTIONS, selectPage } from './pagination'
-
-/** Bounds the work of a refresh, which reads every loaded page again. */
-export const MAX_PAGE_COUNT = 5
+import { type Page, selectPage } from './pagination'
 
 function getClauses(filter: NoteFilter): { condition: SQL | undefined; order: SQL } {
   const newestFirst = desc(recordsTable.timelineKey)
@@ -49,18 +47,14 @@ export async function listJournalEntries(
   return { items: await getJournalEntries(records, notes), hasNextPage }
 }
 
-export function journalEntriesQuery(
+export function journalPageQuery(
   session: Session,
   filter: NoteFilter,
-): PagedQueryOptions<JournalEntry> {
-  return {
-    ...PAGINATION_OPTIONS,
-    queryKey: ['journal', 'entries', filter],
-    queryFn: ({ pageParam }) =>
-      readLocal(session, (reader) => listJournalEntries(reader, filter, pageParam)),
-    maxPages: MAX_PAGE_COUNT,
-    // A list that opens again starts at its first page.
-    gcTime: 0,
+  pageIndex: number,
+): UseQueryOptions<Page<JournalEntry>> {
+  return queryOptions<Page<JournalEntry>>({
+    queryKey: ['journal', 'page', filter, pageIndex],
+    queryFn: () => readLocal(session, (reader) => listJournalEntries(reader, filter, pageIndex)),
     meta: { recordTypes: ['note', 'message', 'user', 'task', 'chapter'] },
-  }
+  })
 }

@@ -1,11 +1,12 @@
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
 import { and, count, desc, eq, exists, inArray, isNull } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
-import type { Book } from '@domain/books'
-import type { Plan } from '@domain/records'
 import { type Connection, recordsTable, SEAL_NOTES_PARENT_ID } from '@/data'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import type { Book } from '@domain/books'
+import type { Plan } from '@domain/records'
 import { HAS_PRACTICE_PARENT, IS_NOTE, PRACTICE_NOTES_GROUP_ID } from './noteFilters'
-import { type Page, type PagedQueryOptions, PAGINATION_OPTIONS, selectPage } from './pagination'
+import { type Page, selectPage } from './pagination'
 
 export type JournalGroup = { id: string; noteCount: number } & (
   { kind: 'book'; book: Book } | { kind: 'seal' | 'practice' }
@@ -85,12 +86,17 @@ export async function listJournalGroups(
   return { items: [...books.slice(0, 1), ...dailyGroups, ...books.slice(1)], hasNextPage }
 }
 
-export function journalGroupsQuery(session: Session): PagedQueryOptions<JournalGroup> {
+type GroupPage = Page<JournalGroup>
+
+export function journalGroupsQuery(
+  session: Session,
+): UseInfiniteQueryOptions<GroupPage, Error, InfiniteData<GroupPage>, QueryKey, number> {
   return {
-    ...PAGINATION_OPTIONS,
     queryKey: ['journal', 'groups'],
     queryFn: ({ pageParam }) =>
       readLocal(session, (reader) => listJournalGroups(reader, pageParam)),
+    initialPageParam: 0,
+    getNextPageParam: (page, _pages, pageIndex) => (page.hasNextPage ? pageIndex + 1 : null),
     meta: { recordTypes: ['note', 'plan'] },
   }
 }

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro'
 import { useRecyclingState } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
-import { collapseWhitespace, truncateText } from '@domain/text'
 import { Pressable, Text, type TextProps } from '@/ui'
+import { collapseWhitespace, truncateText } from '@domain/text'
 
 const MAX_SHORT_LINE_COUNT = 5
 

@@ -2,11 +2,11 @@ import { useLingui } from '@lingui/react/macro'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getMentor } from '@domain/mentors'
 import { MentorMedallion } from '@/mentors'
 import type { NoteReply } from '@/notes'
 import { useIsOnline } from '@/session'
 import { Button, CrisisCard, Sheet, Text, TextLink } from '@/ui'
+import { getMentor } from '@domain/mentors'
 import { CollapsibleText } from './CollapsibleText'
 
 const MAX_REPLY_GRAPHEMES = 100

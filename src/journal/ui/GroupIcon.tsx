@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Book } from '@domain/books'
 import { BookCover, RingBlob, Stamp } from '@/ui'
+import type { Book } from '@domain/books'
 
 interface GroupIconProps {
   book: Book | null

@@ -12,9 +12,7 @@ export function JournalNotices(): ReactElement {
   return (
     <View style={styles.notices}>
       <OfflineNotice />
-      {isDownloading && (
-        <Notice icon="download-cloud" message={t`More notes are on their way to this phone.`} />
-      )}
+      {isDownloading && <Notice icon="download-cloud" message={t`More notes are on their way.`} />}
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getPlanId, parseTaskId } from '@domain/records'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import { getPlanId, parseTaskId } from '@domain/records'
 import { getPracticeSummary, type PracticeSummary } from './getPracticeSummary'
 
 export interface PracticeDetail extends PracticeSummary {

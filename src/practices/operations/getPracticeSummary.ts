@@ -1,7 +1,7 @@
-import { getEffectiveDate, getWeekDates } from '@domain/calendar'
-import type { Practice } from '@domain/records'
 import { getFirstWeekday } from '@/intl'
 import type { LocalReader } from '@/session'
+import { getEffectiveDate, getWeekDates } from '@domain/calendar'
+import type { Practice } from '@domain/records'
 
 export interface WeekMark {
   date: string

@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getManifest } from '@domain/records'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import { getManifest } from '@domain/records'
 import { getPracticeSummary, type PracticeSummary } from './getPracticeSummary'
 
 /** Returns the practices in Manifest, in the order in which they were kept. */

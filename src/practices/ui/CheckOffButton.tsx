@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated'
 import { Path } from 'react-native-svg'
 import { StyleSheet } from 'react-native-unistyles'
-import { POINTS } from '@domain/progress'
 import {
   componentSize,
   getFittingRadius,
@@ -18,6 +17,7 @@ import {
   useThemeColors,
   useTimedValue,
 } from '@/ui'
+import { POINTS } from '@domain/progress'
 import type { PracticeSummary } from '../operations/getPracticeSummary'
 import { useCheckOffToggle } from './useCheckOffToggle'
 

@@ -3,8 +3,8 @@ import { Trans, useLingui } from '@lingui/react/macro'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { countDaysBetween } from '@domain/calendar'
 import { Button, Divider, Pressable, SelectionMark, Sheet, Stamp, Text } from '@/ui'
+import { countDaysBetween } from '@domain/calendar'
 import type { PracticeSummary } from '../operations/getPracticeSummary'
 
 /** From this many days without a check-off, a practice is described by its last one. */

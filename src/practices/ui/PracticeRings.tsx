@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { Path } from 'react-native-svg'
-import type { Practice } from '@domain/records'
 import {
   DottedRing,
   getFittingRadius,
@@ -9,6 +8,7 @@ import {
   RingStroke,
   useThemeColors,
 } from '@/ui'
+import type { Practice } from '@domain/records'
 
 const SIZE = 100
 /** More rings than this would merge at `SIZE`. */

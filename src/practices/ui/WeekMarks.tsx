@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Stat } from '@domain/records'
 import { formatNarrowWeekday, formatWeekday } from '@/intl'
 import { Text } from '@/ui'
+import type { Stat } from '@domain/records'
 import type { WeekMark } from '../operations/getPracticeSummary'
 
 const MARK_SIZES = { small: 12, large: 20 }
