@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test'
 import { expect, test } from './support'
 import { openPaywall } from './support/accountSteps'
+import { setConnected } from './support/devControls'
 import { emulateScreen, SMALL_SCREEN } from './support/phone'
 import { scaleText } from './support/scaleText'
 import {
@@ -48,7 +49,8 @@ test('when a long note is typed above a keyboard, shows its end and saves on the
 test('when text is doubled on a narrow screen, every checklist item and Done are reachable', async ({
   page,
 }) => {
-  await launchWithSeed(page, 'day1', { modelMode: 'failing' })
+  await launchWithSeed(page, 'day1')
+  await setConnected(page, false)
   await saveReflectNote(page)
   await goBack(page)
   await openTask(page, 'Do')
