@@ -56,6 +56,7 @@ test('chat with paid access', async ({ page, errorLog }) => {
   await setModelMode(page, 'failing')
   await getButton(page, 'Send').click()
   await expect(getButton(page, 'Try again')).toBeVisible()
+  await expect(page.getByText('Thank you for telling us')).toBeHidden()
   await captureScreen(page, 'chat-failed')
   await setModelMode(page, 'normal')
   await getButton(page, 'Try again').click()
@@ -117,6 +118,19 @@ test('a long chat', async ({ page }) => {
   await getButton(page, 'About this chat').click()
   await getButton(page, 'See all mentors').click()
   await captureScreen(page, 'mentors-first-day')
+})
+
+test('the start of a long thread', async ({ page }) => {
+  await launchWithSeed(page, 'day120')
+  await openChat(page)
+  const disclosure = page.getByText(/^Written by AI in the manner of/)
+  await page.getByTestId('chat-thread').hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -20_000)
+    await expect(disclosure).toBeInViewport({ timeout: 1000 })
+  }).toPass({ timeout: 90_000 })
+  await captureScreen(page, 'chat-history-start')
 })
 
 test('gallery', async ({ page }) => {

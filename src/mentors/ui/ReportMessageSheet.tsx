@@ -72,4 +72,6 @@ export function ReportMessageSheet({ messageId, onClose }: ReportMessageSheetPro
   )
 }
 
-const styles = StyleSheet.create((theme) => ({ options: { gap: theme.space.xs } }))
+const styles = StyleSheet.create((theme) => ({
+  options: { gap: theme.space.xs, paddingTop: theme.space.xs },
+}))

@@ -6,6 +6,7 @@ import { useErrorToast } from '@/feedback'
 import { getErrorMessage } from '@/intl'
 import { useSession } from '@/session'
 import { Notice, showToast, TextLink } from '@/ui'
+import { hasErrorCode } from '@domain/errors'
 import { discardChatMessage, restoreChatMessage } from '../../operations/sendChatMessage'
 import type { UnsentMessage } from '../../operations/unsentMessages'
 
@@ -20,6 +21,14 @@ export function SendFailure({ message, error, onRetry }: SendFailureProps): Reac
   const session = useSession()
   const showError = useErrorToast()
 
+  function describeError(): string {
+    if (!error) return t`Your message is saved on this phone.`
+    if (hasErrorCode(error, 'generation-failed')) {
+      return t`No answer came, so it doesn’t count toward today’s messages.`
+    }
+    return getErrorMessage(error)
+  }
+
   async function deleteMessage(): Promise<void> {
     await discardChatMessage(session, message)
     showToast({
@@ -33,11 +42,7 @@ export function SendFailure({ message, error, onRetry }: SendFailureProps): Reac
 
   return (
     <View>
-      <Notice
-        kind="error"
-        title={t`Not sent.`}
-        message={error ? getErrorMessage(error) : t`Your message is saved on this phone.`}
-      />
+      <Notice kind="error" title={t`Not sent.`} message={describeError()} />
       <View style={styles.actions}>
         <TextLink
           label={t`Delete`}

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useEffect, useRef } from 'react'
-import { View } from 'react-native'
+import { type LayoutChangeEvent, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { CrisisCard, Divider, Notice } from '@/ui'
-import { getChatAnswerId } from '@domain/api'
+import { getChatAnswerId, getChatMessageId } from '@domain/api'
 import type { Mentor } from '@domain/mentors'
 import type { UnsentMessage } from '../../operations/unsentMessages'
 import { AiDisclosure } from './AiDisclosure'
@@ -38,14 +38,22 @@ export function ThreadList({
 }: ThreadListProps): ReactElement {
   const { t } = useLingui()
   const listRef = useRef<FlashListRef<ThreadRow>>(null)
+  const heightRef = useRef(0)
   const { shortName } = mentor
   const newAnswerId = latestMessageId && getChatAnswerId(latestMessageId)
-  const lastUserRowKey = rows.filter((row) => row.type === 'user').at(-1)?.key
+  const sentRecordId = latestMessageId && getChatMessageId(latestMessageId)
+  const sentRowKey = rows.find((row) => row.key === sentRecordId)?.key
 
   // Sending a message leaves the history that the user had scrolled back to.
   useEffect(() => {
     void listRef.current?.scrollToEnd({ animated: false })
-  }, [lastUserRowKey])
+  }, [sentRowKey])
+
+  /** Keeps the latest message visible when the keyboard opens or the composer grows. */
+  function scrollToEndOnShrink({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < heightRef.current) void listRef.current?.scrollToEnd({ animated: false })
+    heightRef.current = layout.height
+  }
 
   function renderRow(row: ThreadRow): ReactElement {
     switch (row.type) {
@@ -77,22 +85,25 @@ export function ThreadList({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      maintainVisibleContentPosition={ANCHOR_TO_BOTTOM}
-      onStartReached={onStartReached}
-      onStartReachedThreshold={1}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      testID="chat-thread"
-    />
+    <View onLayout={scrollToEndOnShrink} style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        maintainVisibleContentPosition={ANCHOR_TO_BOTTOM}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        testID="chat-thread"
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create((theme) => ({
+  list: { flex: 1 },
   row: { paddingVertical: theme.space.xs, paddingHorizontal: theme.space.screenGutter },
 }))

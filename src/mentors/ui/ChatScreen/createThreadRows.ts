@@ -42,7 +42,9 @@ export function createThreadRows(thread: Thread): ThreadRow[] {
 
   messages.forEach((message, index) => {
     const { id, localDate } = message
-    if (localDate !== messages[index - 1]?.localDate) {
+    // The list keeps its position by the first row's key, so that row must outlast the next page.
+    const isDateStart = index === 0 ? isComplete : localDate !== messages[index - 1]?.localDate
+    if (isDateStart) {
       const label = formatRelativeDay(localDate, allowance.localDate)
       rows.push({ type: 'date', key: `date:${id}`, label })
     }
