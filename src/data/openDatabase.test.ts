@@ -1,5 +1,5 @@
-import { createSqlJsStorage } from '@dev/fakes/createSqlJsStorage'
 import type { SqlStorage } from '@/services'
+import { createSqlJsStorage } from '@dev/fakes/createSqlJsStorage'
 import { addMigration } from '@test/harness/addMigration'
 import { setLocalValue } from './localValues'
 import { MIGRATIONS } from './migrations'

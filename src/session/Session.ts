@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query'
-import type { Moment } from '@domain/calendar'
 import type { Database } from '@/data'
 import type { Services } from '@/services'
 import type { SyncEngine } from '@/sync'
+import type { Moment } from '@domain/calendar'
 
 /** One account, open on this device. Every operation takes it as its first argument. */
 export interface Session {

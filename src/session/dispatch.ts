@@ -1,6 +1,6 @@
-import type { Action } from '@domain/commands'
 import { removeLocalValue } from '@/data'
 import { enqueueCommands } from '@/sync'
+import type { Action } from '@domain/commands'
 import { refreshQueries } from './queryClient'
 import { createLocalReader, type LocalReader } from './readLocal'
 import { getMoment, type Session } from './Session'

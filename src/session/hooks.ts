@@ -1,7 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
-import type { User } from '@domain/records'
 import type { SyncStatus } from '@/sync'
+import type { User } from '@domain/records'
 import { useSession } from './contexts'
 import { userQuery } from './userQuery'
 

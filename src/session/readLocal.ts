@@ -1,7 +1,7 @@
+import { type Connection, createRecordSet } from '@/data'
 import type { Moment } from '@domain/calendar'
 import type { RecordSet } from '@domain/records'
 import { getCurrentDate } from '@domain/today'
-import { type Connection, createRecordSet } from '@/data'
 import { getMoment, type Session } from './Session'
 
 export interface LocalReader {

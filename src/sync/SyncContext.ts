@@ -1,7 +1,7 @@
-import type { ErrorCode } from '@domain/errors'
-import type { RecordType } from '@domain/records'
 import type { Database } from '@/data'
 import type { Backend } from '@/services'
+import type { ErrorCode } from '@domain/errors'
+import type { RecordType } from '@domain/records'
 
 export interface BatchSizes {
   commandsPerPush: number

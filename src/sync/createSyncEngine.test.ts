@@ -1,5 +1,5 @@
-import { AppError } from '@domain/errors'
 import { getLocalValue, getNewNoteDraftKey } from '@/data'
+import { AppError } from '@domain/errors'
 import {
   completeTasks,
   createTestAccount,

@@ -1,5 +1,5 @@
-import { AppError } from '@domain/errors'
 import { closeSession, getDatabaseName, openSession } from '@/session'
+import { AppError } from '@domain/errors'
 import {
   completeTasks,
   createTestAccount,

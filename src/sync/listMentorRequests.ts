@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm'
+import { type Connection, createRecordSet, recordsTable } from '@/data'
 import { addDays, type Moment } from '@domain/calendar'
 import { isReplyPending } from '@domain/notes'
 import { getDay, getMorningLineId, getSealQuestionId, getUser, type Note } from '@domain/records'
 import { getCurrentDate, isMentorContentDue } from '@domain/today'
-import { type Connection, createRecordSet, recordsTable } from '@/data'
 
 export interface MentorRequest {
   callable: 'mentorReply' | 'sealDay' | 'morningLine'

@@ -1,7 +1,7 @@
 import { asc, count, lte } from 'drizzle-orm'
+import { type Connection, createRecordSet, outboxTable, writeRecords } from '@/data'
 import { type Command, runCommand } from '@domain/commands'
 import type { StoredRecord } from '@domain/records'
-import { type Connection, createRecordSet, outboxTable, writeRecords } from '@/data'
 
 export interface OutboxEntry {
   sequence: number

@@ -1,3 +1,4 @@
+import { writeRecords } from '@/data'
 import { addDays, type Moment } from '@domain/calendar'
 import { getCheckOffAwardId } from '@domain/commands'
 import { AppError } from '@domain/errors'
@@ -10,7 +11,6 @@ import {
   type StoredRecord,
 } from '@domain/records'
 import { findDayQuote, findMorningLine, getAgenda, getCurrentDate } from '@domain/today'
-import { writeRecords } from '@/data'
 import type { SyncContext } from './SyncContext'
 
 /** Loads the tasks that the user can reach on `date`, and those that a seal would release. */

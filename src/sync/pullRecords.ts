@@ -1,8 +1,8 @@
 import { inArray, sql } from 'drizzle-orm'
-import { AppError } from '@domain/errors'
-import type { StoredRecord } from '@domain/records'
 import { type Connection, getLocalValue, recordsTable, setLocalValue, writeRecords } from '@/data'
 import type { RecordCursor } from '@/services'
+import { AppError } from '@domain/errors'
+import type { StoredRecord } from '@domain/records'
 import { countOutboxEntries } from './outbox'
 import type { SyncContext } from './SyncContext'
 

@@ -1,4 +1,3 @@
-import type { Command } from '@domain/commands'
 import {
   type Connection,
   getLocalValue,
@@ -6,6 +5,7 @@ import {
   getNoteEditDraftKey,
   setLocalValue,
 } from '@/data'
+import type { Command } from '@domain/commands'
 import { listOutboxEntries, removeOutboxEntries } from './outbox'
 import type { SyncContext } from './SyncContext'
 

@@ -1,7 +1,7 @@
-import { AppError } from '@domain/errors'
-import { sumPoints } from '@domain/progress'
 import { editNote } from '@/notes/operations/editNote'
 import { applyWidgetTaps } from '@/widget/operations/applyWidgetTaps'
+import { AppError } from '@domain/errors'
+import { sumPoints } from '@domain/progress'
 import {
   completeTasks,
   createTestAccount,

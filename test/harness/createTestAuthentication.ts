@@ -1,5 +1,5 @@
-import { AppError } from '@domain/errors'
 import type { Authentication } from '@/services'
+import { AppError } from '@domain/errors'
 import type { TestServer } from './createTestServer'
 
 export function createTestAuthentication(server: TestServer, initialUserId: string | null) {

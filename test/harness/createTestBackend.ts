@@ -1,3 +1,4 @@
+import type { Authentication, Backend, RecordCursor } from '@/services'
 import { AppError } from '@domain/errors'
 import {
   type AccountDocument,
@@ -5,7 +6,6 @@ import {
   getRecordPath,
   type RecordDocument,
 } from '@functions/store'
-import type { Authentication, Backend, RecordCursor } from '@/services'
 import type { TestServer } from './createTestServer'
 
 function compareCursors(cursor: RecordCursor, otherCursor: RecordCursor) {

@@ -1,7 +1,3 @@
-import type { AdjustableClock } from '@dev/fakes/createAdjustableClock'
-import type { CallableRequest } from '@domain/api'
-import { getZonedTimestamp } from '@domain/calendar'
-import type { Action } from '@domain/commands'
 import {
   ACTIVE_USER_ID_KEY,
   closeSession,
@@ -11,6 +7,10 @@ import {
   readLocal,
   type Session,
 } from '@/session'
+import type { AdjustableClock } from '@dev/fakes/createAdjustableClock'
+import type { CallableRequest } from '@domain/api'
+import { getZonedTimestamp } from '@domain/calendar'
+import type { Action } from '@domain/commands'
 import { addTestBook } from './addTestBook'
 import { createTestServer, type TestServer } from './createTestServer'
 import { createTestServices } from './createTestServices'

@@ -1,4 +1,6 @@
 import { eq } from 'drizzle-orm'
+import { recordsTable } from '@/data'
+import { dispatch } from '@/session'
 import { getChapterAllowance } from '@domain/access'
 import { addDays, getUtcOffsetMinutes } from '@domain/calendar'
 import type { Action } from '@domain/commands'
@@ -6,8 +8,6 @@ import type { NoteTarget } from '@domain/notes'
 import { getStreakStatus } from '@domain/progress'
 import { getProgress, getStreak, type Note, type RecordType } from '@domain/records'
 import { getAgenda } from '@domain/today'
-import { recordsTable } from '@/data'
-import { dispatch } from '@/session'
 import type { TestDevice } from './createTestDevice'
 
 export const readAgenda = (device: TestDevice) =>

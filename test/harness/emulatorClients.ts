@@ -5,10 +5,10 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions'
 import * as adminApp from 'firebase-admin/app'
 import * as adminFirestore from 'firebase-admin/firestore'
-import { LOOPBACK_HOST, ports, PROJECT_ID } from '@dev/ports'
-import { createFirestoreStore } from '@functions/store/createFirestoreStore'
 import { createFirebaseBackend } from '@/services/firebase/createFirebaseBackend'
 import type { FirebaseConnection } from '@/services/firebase/createFirebaseConnection'
+import { LOOPBACK_HOST, ports, PROJECT_ID } from '@dev/ports'
+import { createFirestoreStore } from '@functions/store/createFirestoreStore'
 
 // Firestore logs a warning for each denied request.
 setLogLevel('silent')

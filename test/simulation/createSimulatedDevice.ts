@@ -1,10 +1,10 @@
+import type { Backend, SqlStorage } from '@/services'
+import { closeSession, openSession } from '@/session'
+import type { BatchSizes } from '@/sync'
 import type { CallableName } from '@domain/api'
 import { AppError } from '@domain/errors'
 import type { Note } from '@domain/records'
 import type { DocumentStore } from '@functions/store'
-import type { Backend, SqlStorage } from '@/services'
-import { closeSession, openSession } from '@/session'
-import type { BatchSizes } from '@/sync'
 import { createTestServices, type TestServer } from '../harness'
 import type { Fault, UserAction } from './history'
 

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants'
+import { callServer, closeSession, getDatabaseName, readLocal } from '@/session'
 import { FREE_CHAT_LIMIT, FULL_ACCESS_DAYS } from '@domain/access'
 import type { CallableName } from '@domain/api'
 import { AppError } from '@domain/errors'
 import { getUser } from '@domain/records'
-import { callServer, closeSession, getDatabaseName, readLocal } from '@/session'
 import { addTestBook } from '../harness'
 import {
   createSimulatedDevice,

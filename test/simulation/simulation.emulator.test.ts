@@ -1,6 +1,6 @@
 import fc from 'fast-check'
-import { runCallable } from '@functions/callables/runCallable'
 import type { Backend } from '@/services'
+import { runCallable } from '@functions/callables/runCallable'
 import { createTestServer } from '../harness'
 import { createEmulatorClient, emulatorStore } from '../harness/emulatorClients'
 import { type History, historyArbitrary } from './history'
