@@ -64,7 +64,7 @@ function usePages(
     queries: Array.from({ length: pageCount - 1 }, (_, index) => getOptions(index + 1)),
     combine: (results) => results.map((result) => result.data),
   })
-  return [firstPage, ...laterPages]
+  return [firstPage].concat(laterPages)
 }
 
 /** Returns null until the first page is read. */
