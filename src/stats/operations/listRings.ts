@@ -2,11 +2,9 @@ import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
 import { type LocalReader, readLocal, type Session } from '@/session'
 import { countDaysBetween, getLatestDates } from '@domain/calendar'
 import { getDay, getDayId, getStreak, type Stat, type StatPoints, STATS } from '@domain/records'
-import { truncateText } from '@domain/text'
 import { findDayQuote } from '@domain/today'
 
 const MAX_RING_COUNT = 30
-const MAX_QUOTE_GRAPHEMES = 200
 
 export interface HistoryRing {
   /** 1 for the first day that the user ever sealed. */
@@ -42,7 +40,7 @@ export async function listRings({ records }: LocalReader): Promise<HistoryRing[]
         date: day.date,
         points: day.points,
         leadingStat: getLeadingStat(day.points),
-        quote: note && truncateText(note.text, MAX_QUOTE_GRAPHEMES),
+        quote: note?.text ?? null,
       }
     }),
   )

@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native-unistyles'
 import { formatLongDate } from '@/intl'
 import { Card, IconButton, PointsLabel, Text } from '@/ui'
 import { STATS } from '@domain/records'
+import { truncateText } from '@domain/text'
 import type { HistoryRing } from '../operations/listRings'
+
+const MAX_QUOTE_GRAPHEMES = 200
 
 interface RingCardProps {
   ring: HistoryRing
@@ -16,7 +19,8 @@ interface RingCardProps {
 
 export function RingCard({ ring, hasPrevious, hasNext, onStep }: RingCardProps): ReactElement {
   const { t } = useLingui()
-  const { ordinal, date, points, quote } = ring
+  const { ordinal, date, points } = ring
+  const quote = ring.quote && truncateText(ring.quote, MAX_QUOTE_GRAPHEMES)
   return (
     <Card style={styles.card}>
       <View style={styles.stepper}>
