@@ -8,8 +8,7 @@ module.exports = function createBabelConfig(api) {
     presets: ['babel-preset-expo'],
     plugins: [
       ['inline-import', { extensions: ['.sql'] }],
-      // The English text stays in the bundle, so a message that the catalog lacks still renders.
-      ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+      '@lingui/babel-plugin-lingui-macro',
       [
         'react-native-unistyles/plugin',
         {
