@@ -9,7 +9,7 @@ export const MAX_GOAL_COUNT = 5
 export const MAX_COMMANDS_PER_CALL = 100
 
 export const createAccountSchema = z.object({
-  age: z.int().min(MIN_AGE).max(MAX_AGE),
+  age: z.number().int().min(MIN_AGE).max(MAX_AGE),
   goals: z.array(z.enum(GOALS)).min(1).max(MAX_GOAL_COUNT),
   aiConsent: z.boolean(),
   timeZone: timeZoneSchema,

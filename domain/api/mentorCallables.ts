@@ -9,9 +9,9 @@ export const sealedDaySchema = z.object({ dayId: recordIdSchema })
 
 export const mentorChatSchema = z.object({
   /** Chosen by the app and kept across retries, so that a message is answered once. */
-  messageId: z.uuid(),
+  messageId: z.string().uuid(),
   mentorId: recordIdSchema,
-  text: createTextSchema(CHAT_MESSAGE_LIMIT).min(1),
+  text: createTextSchema(CHAT_MESSAGE_LIMIT, 1),
   /** The reply or seal question that the message answers. */
   inReplyToId: recordIdSchema.nullish(),
   timeZone: timeZoneSchema,

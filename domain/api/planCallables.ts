@@ -4,11 +4,12 @@ import { recordIdSchema } from '../records'
 import { createTextSchema, SHORT_TEXT_LIMIT } from '../text'
 
 const shortTextSchema = createTextSchema(SHORT_TEXT_LIMIT)
+const bookFieldSchema = createTextSchema(SHORT_TEXT_LIMIT, 1)
 
 export const generateQuestionnaireSchema = z.object({
   bookId: z.string().regex(/^[a-z0-9][a-z0-9-]{0,79}$/),
   /** Required for a book outside the catalog. */
-  book: z.object({ title: shortTextSchema.min(1), author: shortTextSchema.min(1) }).nullish(),
+  book: z.object({ title: bookFieldSchema, author: bookFieldSchema }).nullish(),
   /** Takes a catalog book's fallback questions, without a model call. */
   useFallback: z.boolean(),
   timeZone: timeZoneSchema,

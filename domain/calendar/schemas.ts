@@ -20,9 +20,9 @@ export const timeZoneSchema = z
     return knownTimeZones.has(timeZone)
   })
 
-export const dateSchema = z.iso.date()
+export const dateSchema = z.string().date()
 
-export const timestampSchema = z.iso.datetime()
+export const timestampSchema = z.string().datetime()
 
 /** `HH:mm`. */
-export const timeSchema = z.iso.time({ precision: -1 })
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/)

@@ -6,11 +6,11 @@ import { createTextSchema, NOTE_LIMIT } from '../text'
 
 const noteContentSchema = z.object({
   target: noteTargetSchema,
-  text: createTextSchema(NOTE_LIMIT).min(1),
+  text: createTextSchema(NOTE_LIMIT, 1),
   date: dateSchema,
 })
 
-const noteVersionSchema = z.object({ noteId: recordIdSchema, baseVersion: z.uuid() })
+const noteVersionSchema = z.object({ noteId: recordIdSchema, baseVersion: z.string().uuid() })
 
 /** `date` is always the effective date on the device, which the server validates and keeps. */
 export const PAYLOAD_SCHEMAS = {
@@ -20,7 +20,7 @@ export const PAYLOAD_SCHEMAS = {
   setChecklistItem: z.object({
     taskId: recordIdSchema,
     source: z.enum(['generic', 'recall', 'mentor']),
-    index: z.int().min(0).max(4),
+    index: z.number().int().min(0).max(4),
     checked: z.boolean(),
   }),
   saveNote: noteContentSchema,
@@ -35,7 +35,7 @@ export const PAYLOAD_SCHEMAS = {
   resumeBook: z.object({ planId: recordIdSchema }),
   acknowledgeUnlock: z.object({ mentorId: recordIdSchema }),
   updateSettings: z
-    .strictObject({
+    .object({
       aiConsent: z.literal(true),
       aiRepliesEnabled: z.boolean(),
       activeMentorId: recordIdSchema,
@@ -44,6 +44,7 @@ export const PAYLOAD_SCHEMAS = {
       reminderHidesText: z.boolean(),
       reminderOffered: z.literal(true),
     })
+    .strict()
     .partial(),
 }
 
@@ -57,8 +58,8 @@ export type Action = { [Type in CommandType]: { type: Type; payload: Payload<Typ
 export type Command = Action & { id: string; occurredAt: string; timeZone: string }
 
 export const commandEnvelopeSchema = z.object({
-  id: z.uuid(),
-  type: z.keyof(z.object(PAYLOAD_SCHEMAS)),
+  id: z.string().uuid(),
+  type: z.object(PAYLOAD_SCHEMAS).keyof(),
   occurredAt: timestampSchema,
   timeZone: timeZoneSchema,
   payload: z.unknown(),

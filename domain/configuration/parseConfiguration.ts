@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 
 /** Treats an empty value as missing. The error names each invalid key, but never its value. */
-export function parseConfiguration<Schema extends z.ZodType>(
+export function parseConfiguration<Schema extends z.ZodTypeAny>(
   schema: Schema,
   source: Record<string, unknown>,
 ): z.output<Schema> {

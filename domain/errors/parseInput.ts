@@ -2,7 +2,7 @@ import type { z } from 'zod'
 import { AppError } from './AppError'
 
 /** Throws `text-too-long` or `invalid-input`, naming the invalid fields but not their values. */
-export function parseInput<Schema extends z.ZodType>(
+export function parseInput<Schema extends z.ZodTypeAny>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {

@@ -22,9 +22,10 @@ export function isWithinLimit(text: string, limit: TextLimit): boolean {
 }
 
 /** A string within `limit`, trimmed. `parseInput` reports a longer one as `text-too-long`. */
-export function createTextSchema(limit: TextLimit): z.ZodString {
+export function createTextSchema(limit: TextLimit, minLength = 0): z.ZodEffects<z.ZodString> {
   return z
     .string()
     .trim()
+    .min(minLength)
     .refine((text) => isWithinLimit(text, limit), { params: { errorCode: 'text-too-long' } })
 }

@@ -9,7 +9,7 @@ import { commitRecords, getPrivatePath } from '../store'
 /** Keeps a transaction of the largest notes far below Firestore's 10 MiB. */
 const COMMANDS_PER_TRANSACTION = 25
 
-const commandIdSchema = z.object({ id: z.uuid() })
+const commandIdSchema = z.object({ id: z.string().uuid() })
 
 function getOutcomePath(userId: string, command: unknown): string | null {
   const { data } = commandIdSchema.safeParse(command)

@@ -5,7 +5,10 @@ import { createChatCompletionsGenerator } from '../model/createChatCompletionsGe
 import type { ServerServices } from '../services/ServerServices'
 
 const modelSchema = z.object({
-  MODEL_BASE_URL: z.url({ protocol: /^https?$/ }),
+  MODEL_BASE_URL: z
+    .string()
+    .url()
+    .regex(/^https?:\/\//),
   MODEL_NAME: z.string(),
   MODEL_API_KEY: z.string().optional(),
   MODEL_CONCURRENCY: z.coerce.number().int().min(1).default(DEFAULT_MODEL_CONCURRENCY),

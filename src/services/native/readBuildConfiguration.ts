@@ -2,7 +2,7 @@ import Constants from 'expo-constants'
 import { z } from 'zod'
 import { parseConfiguration } from '@domain/configuration'
 
-const httpsUrlSchema = z.url({ protocol: /^https$/ })
+const httpsUrlSchema = z.string().url().startsWith('https://')
 
 /** Everything here ships inside the app, so none of it is secret. */
 const buildConfigurationSchema = z.object({
