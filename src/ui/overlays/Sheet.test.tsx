@@ -72,3 +72,54 @@ test('when one sheet replaces another, opens it after the first has slid out', (
   act(() => jest.advanceTimersByTime(motion.durationMs.transition))
   expect(screen.getByText('Second')).toBeOnTheScreen()
 })
+
+describe('when a sheet opens while a sibling is open', () => {
+  const createSheets = (isSecondOpen, onFirstClose = jest.fn()) => (
+    <>
+      <Sheet isOpen title="First" onClose={onFirstClose} />
+      <Sheet isOpen={isSecondOpen} title="Second" onClose={jest.fn()} />
+    </>
+  )
+
+  function rerenderAndFinishTransition(element) {
+    screen.rerender(element)
+    act(() => jest.advanceTimersByTime(motion.durationMs.transition))
+  }
+
+  test('mounts only the later one', () => {
+    renderComponent(createSheets(false))
+    rerenderAndFinishTransition(createSheets(true))
+    expect(screen.getByText('Second')).toBeOnTheScreen()
+    expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull()
+  })
+
+  test('does not call onClose of the earlier one', () => {
+    const onFirstClose = jest.fn()
+    renderComponent(createSheets(false, onFirstClose))
+    rerenderAndFinishTransition(createSheets(true, onFirstClose))
+    expect(onFirstClose).not.toHaveBeenCalled()
+  })
+
+  test('shows the earlier one again after the later one closes', () => {
+    renderComponent(createSheets(true))
+    rerenderAndFinishTransition(createSheets(false))
+    expect(screen.getByText('First')).toBeOnTheScreen()
+  })
+})
+
+test('when a sheet opens inside another, keeps both mounted', () => {
+  renderComponent(
+    <Sheet isOpen title="Outer" onClose={jest.fn()}>
+      <Sheet isOpen title="Inner" onClose={jest.fn()} />
+    </Sheet>,
+  )
+  act(() => jest.advanceTimersByTime(motion.durationMs.transition))
+  expect(screen.getByText('Inner')).toBeOnTheScreen()
+  expect(screen.getByText('Outer')).toBeOnTheScreen()
+})
+
+test('when an open sheet unmounts, lets the next one mount', () => {
+  renderComponent(<Sheet key="first" isOpen title="First" onClose={jest.fn()} />)
+  screen.rerender(<Sheet key="second" isOpen title="Second" onClose={jest.fn()} />)
+  expect(screen.getByText('Second')).toBeOnTheScreen()
+})

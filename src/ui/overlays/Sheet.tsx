@@ -12,7 +12,7 @@ import { Text } from '../text/Text'
 import { cornerRadius, space } from '../theme/layoutTokens'
 import { motion } from '../theme/motion'
 import { useThemeColors } from '../theme/useThemeColors'
-import { useSheetPresence } from './useSheetPresence'
+import { createSheetGroup, SheetGroupContext, useSheetPresence } from './useSheetPresence'
 
 const FILL = { flex: 1 }
 const SLIDE = { duration: motion.durationMs.transition, easing: motion.easing.standard }
@@ -35,11 +35,18 @@ export interface SheetProps {
  * It renders in a `Modal`, not in a portal, so its content keeps the caller's contexts.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const isMounted = useSheetPresence(props.isOpen)
+  const { isMounted, isVisible } = useSheetPresence(props.isOpen)
+  const [nestedSheetGroup] = useState(createSheetGroup)
   // The last open content stays while the sheet slides out, even if the caller has cleared its data.
   const [openProps, setOpenProps] = useState(props)
   if (props.isOpen && props !== openProps) setOpenProps(props)
-  return isMounted ? <SheetModal {...openProps} isOpen={props.isOpen} /> : null
+  if (!isMounted) return null
+
+  return (
+    <SheetGroupContext value={nestedSheetGroup}>
+      <SheetModal {...openProps} isOpen={isVisible} />
+    </SheetGroupContext>
+  )
 }
 
 function SheetModal({

@@ -1,35 +1,57 @@
-import { useEffect, useLayoutEffect, useState } from 'react'
-import { createStore } from 'zustand'
+import { createContext, use, useEffect, useId } from 'react'
+import { createStore, type StoreApi, useStore } from 'zustand'
 import { motion } from '../theme/motion'
 
-const closingSheetCount = createStore(() => 0)
+interface SheetGroupState {
+  /** In the order in which they opened. */
+  openIds: string[]
+  mountedId: string | null
+}
+
+/** The sheets that share a parent: the app's root or another sheet. */
+export function createSheetGroup(): StoreApi<SheetGroupState> {
+  return createStore<SheetGroupState>(() => ({ openIds: [], mountedId: null }))
+}
+
+export const SheetGroupContext = createContext(createSheetGroup())
 
 /**
- * Returns whether a sheet is mounted. It stays mounted while it slides out, and mounts only after
- * every other sheet has: iOS does not present a modal while a sibling modal is still on screen.
+ * iOS does not present a modal while a sibling modal is on screen, so a group mounts one sheet at a
+ * time: the one that opened last. The previous one slides out first, and returns if it is still open.
  */
-export function useSheetPresence(isOpen: boolean): boolean {
-  const [isMounted, setIsMounted] = useState(false)
-  const isClosing = isMounted && !isOpen
-
-  useLayoutEffect(() => {
-    if (!isClosing) return
-    closingSheetCount.setState((count) => count + 1)
-    const timeout = setTimeout(() => setIsMounted(false), motion.durationMs.transition)
-    return () => {
-      clearTimeout(timeout)
-      closingSheetCount.setState((count) => count - 1)
-    }
-  }, [isClosing])
+export function useSheetPresence(isOpen: boolean): { isMounted: boolean; isVisible: boolean } {
+  const id = useId()
+  const group = use(SheetGroupContext)
+  const isVisible = useStore(group, ({ openIds }) => isOpen && openIds.at(-1) === id)
+  const isMounted = useStore(group, ({ mountedId }) => mountedId === id)
+  const canMount = useStore(group, ({ mountedId }) => isVisible && mountedId === null)
 
   useEffect(() => {
     if (!isOpen) return
-    function mountWhenIdle(count: number): void {
-      if (count === 0) setIsMounted(true)
-    }
-    mountWhenIdle(closingSheetCount.getState())
-    return closingSheetCount.subscribe(mountWhenIdle)
-  }, [isOpen])
+    group.setState(({ openIds }) => ({ openIds: [...openIds, id] }))
+    return () =>
+      group.setState(({ openIds }) => ({ openIds: openIds.filter((openId) => openId !== id) }))
+  }, [group, id, isOpen])
 
-  return isMounted
+  useEffect(() => {
+    if (canMount) group.setState({ mountedId: id })
+  }, [group, id, canMount])
+
+  useEffect(() => {
+    if (!isMounted || isVisible) return
+    const timeout = setTimeout(
+      () => group.setState({ mountedId: null }),
+      motion.durationMs.transition,
+    )
+    return () => clearTimeout(timeout)
+  }, [group, isMounted, isVisible])
+
+  useEffect(
+    () => () => {
+      if (group.getState().mountedId === id) group.setState({ mountedId: null })
+    },
+    [group, id],
+  )
+
+  return { isMounted, isVisible }
 }
