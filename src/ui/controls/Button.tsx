@@ -56,7 +56,8 @@ export function Button({
 
   return (
     <Animated.View style={scaleStyle}>
-      <Pressable accessibilityRole="button"
+      <Pressable
+        role="button"
         aria-label={hint ? `${label}, ${hint}` : label}
         aria-busy={isLoading}
         disabled={isDisabled || isLoading}

@@ -30,7 +30,8 @@ export function IconButton({
   testID,
 }: IconButtonProps): ReactElement {
   return (
-    <Pressable accessibilityRole="button"
+    <Pressable
+      role="button"
       aria-label={label}
       disabled={isDisabled}
       haptic={variant === 'primary' ? 'light' : undefined}

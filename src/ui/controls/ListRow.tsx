@@ -62,7 +62,12 @@ export function ListRow({
   )
   if (!onPress) return <View style={styles.row(isDisabled)}>{content}</View>
   return (
-    <Pressable accessibilityRole="button" disabled={isDisabled} onPress={() => onPress()} style={styles.row(isDisabled)}>
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row(isDisabled)}
+    >
       {content}
     </Pressable>
   )

@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={styles.target(options.length)}
           >
             <View style={styles.segment(isSelected)}>
               <Text
@@ -52,10 +52,18 @@ const SEGMENT_INSET = 2
 const styles = StyleSheet.create((theme) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: theme.cornerRadius.md,
     backgroundColor: theme.color.surface.sunken,
   },
-  target: { flex: 1, minHeight: theme.componentSize.minTouchTarget, padding: SEGMENT_INSET },
+  // A label that exceeds its equal share moves the later segments to a new row.
+  target: (optionCount: number) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: `${Math.floor(100 / optionCount)}%` as const,
+    minHeight: theme.componentSize.minTouchTarget,
+    padding: SEGMENT_INSET,
+  }),
   segment: (isSelected: boolean) => ({
     flexGrow: 1,
     justifyContent: 'center',
