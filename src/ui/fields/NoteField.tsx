@@ -1,14 +1,22 @@
 import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { countGraphemes } from '@domain/text'
 import { Text } from '../text/Text'
+import { typography } from '../theme/typography'
 import { BaseInput, type InputProps } from './BaseInput'
 import { FieldError } from './FieldError'
 import { FieldFrame } from './FieldFrame'
 import { useFocusState } from './useFocusState'
+
+/** The ascent plus the descent of Fraunces, in em. */
+const FONT_HEIGHT_RATIO = 1.233
+const HALF_LEADING =
+  (typography.readerLg.lineHeight - typography.readerLg.fontSize * FONT_HEIGHT_RATIO) / 2
+/** iOS centres the glyphs of a `Text` in the line box, and leaves a `TextInput`'s at its bottom. */
+const STEM_OFFSET = Platform.OS === 'ios' ? HALF_LEADING : 0
 
 interface NoteFieldProps extends Omit<InputProps, 'style' | 'multiline' | 'maxLength'> {
   /** The name that a screen reader speaks. */
@@ -91,9 +99,15 @@ export function NoteField({
   )
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   field: { gap: 6 },
   frame: { gap: theme.space.xs, paddingVertical: theme.space.md },
-  stemOverlay: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  stemOverlay: {
+    position: 'absolute',
+    top: STEM_OFFSET * runtime.fontScale,
+    right: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
   stem: { backgroundColor: theme.color.surface.raised },
 }))

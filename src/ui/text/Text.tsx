@@ -19,6 +19,8 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
 /** Display sizes grow less with the system font scale, so that a word still fits on a line. */
 const DISPLAY_FONT_SIZE = 32
 const MAX_DISPLAY_SCALE = 1.5
+/** Descenders extend below a display size's line box, and Android clips text to its view. */
+const DESCENDER_PADDING = 4
 
 /** A nested `Text` inherits nothing: give it its own `variant` and `color`. */
 export function Text({
@@ -35,7 +37,7 @@ export function Text({
     <NativeText
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_SCALE : undefined}
-      style={[styles.text(variant, color, align, isItalic), style]}
+      style={[styles.text(variant, color, align, isItalic), isDisplaySize && styles.display, style]}
       {...props}
     />
   )
@@ -48,4 +50,5 @@ const styles = StyleSheet.create((theme) => ({
     color: getColor(theme.color, color),
     ...(align !== 'auto' && { textAlign: align }),
   }),
+  display: { paddingBottom: DESCENDER_PADDING, marginBottom: -DESCENDER_PADDING },
 }))
