@@ -18,6 +18,9 @@ export function getAppleReturnUrl(formFields: unknown): string {
 }
 
 /** Apple posts its sign-in response only to an HTTPS address, so this passes it on to the app. */
-export const appleRedirect = onRequest({ maxInstances: 5 }, (request, response) => {
-  response.set('Cache-Control', 'no-store').redirect(303, getAppleReturnUrl(request.body))
-})
+export const appleRedirect = onRequest(
+  { timeoutSeconds: 10, maxInstances: 5 },
+  (request, response) => {
+    response.set('Cache-Control', 'no-store').redirect(303, getAppleReturnUrl(request.body))
+  },
+)

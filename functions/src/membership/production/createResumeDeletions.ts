@@ -6,7 +6,8 @@ import { eraseAccount } from '../eraseAccount'
 export function createResumeDeletions(
   getServices: () => Parameters<typeof eraseAccount>[0],
 ): ScheduleFunction {
-  return onSchedule({ schedule: 'every 24 hours', timeoutSeconds: 1800 }, async () => {
+  const options = { schedule: 'every 24 hours', timeoutSeconds: 1800, maxInstances: 1 }
+  return onSchedule(options, async () => {
     const accounts = await getFirestore().collection('users').where('deletedAt', '!=', null).get()
     for (const account of accounts.docs) await eraseAccount(getServices(), account.id)
   })
