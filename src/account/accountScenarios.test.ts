@@ -5,6 +5,7 @@ import { getUser } from '@domain/records'
 import { addTestBook, createTestServer, createTestServices, type TestServer } from '@test/harness'
 import { clearDevice } from './operations/clearDevice'
 import { deleteAccount } from './operations/deleteAccount'
+import { findInterruptedSwitch } from './operations/findInterruptedSwitch'
 import { getAccountContents } from './operations/getAccountContents'
 import { linkIdentity } from './operations/linkIdentity'
 import { reauthenticate } from './operations/reauthenticate'
@@ -192,6 +193,25 @@ describe('an Apple credential that another account holds', () => {
 
     expect(await guest.services.authentication.getUserId()).toBe(guest.userId)
     expect(await countLocalNotes(guest)).toBe(1)
+  })
+
+  it('when the switch fails after sign-in, reports an account problem', async () => {
+    jest.spyOn(guest.store, 'start').mockRejectedValue(new AppError('offline'))
+
+    await switchAccount(guest.session, guest.store, 'apple').catch(() => undefined)
+    await guest.session.sync.waitUntilIdle()
+
+    expect(getAccountProblem(guest)).toBe('unauthenticated')
+  })
+
+  it('when the switch fails after sign-in, can resume it after a relaunch', async () => {
+    jest.spyOn(guest.store, 'start').mockRejectedValueOnce(new AppError('offline'))
+    await switchAccount(guest.session, guest.store, 'apple').catch(() => undefined)
+    await relaunch(guest)
+
+    await guest.store.start((await findInterruptedSwitch(guest.session))!)
+
+    expect(guest.session.userId).toBe(ownerId)
   })
 
   it("when the switch fails after sign-in, deletion leaves the owner's account", async () => {

@@ -11,5 +11,11 @@ export async function switchAccount(
 ): Promise<SignInOutcome> {
   // Empties the outbox, so that no push is in flight when the ID token changes.
   await session.sync.synchronize()
-  return signIn(session.services, sessionStore, provider)
+  try {
+    return await signIn(session.services, sessionStore, provider)
+  } catch (error) {
+    // If the auth session has already changed, this sets `accountProblem`, which offers to resume.
+    session.sync.requestSync()
+    throw error
+  }
 }

@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro'
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { ExportJournalButton } from '@/journal'
 import type { IdentityProviderName } from '@/services'
 import { useSession, useSessionStore, useUser } from '@/session'
 import { Button, Sheet, type SheetProps } from '@/ui'
 import { clearDevice } from '../operations/clearDevice'
+import { interruptedSwitchQuery } from '../operations/findInterruptedSwitch'
 import { reauthenticate } from '../operations/reauthenticate'
 import { FailureNotice } from './FailureNotice'
 import { setDismissedSession, useProblemSheetStore } from './problemSheetStore'
@@ -27,7 +28,13 @@ export function AccountProblemSheet(): ReactElement {
   const signingIn = useMutation({
     mutationFn: (provider: IdentityProviderName) => reauthenticate(session, provider),
   })
+  const switching = useMutation({ mutationFn: (userId: string) => sessionStore.start(userId) })
   const isDeleted = accountProblem === 'account-deleted'
+  const isGuest = authProvider === 'anonymous'
+  const { data: switchUserId, isLoading } = useQuery({
+    ...interruptedSwitchQuery(session),
+    enabled: isGuest && accountProblem === 'unauthenticated',
+  })
 
   function dismiss(): void {
     setIsConfirmingClear(false)
@@ -43,6 +50,13 @@ export function AccountProblemSheet(): ReactElement {
         isLoading={clearing.isPending}
         onPress={clearing.mutate}
       />
+    </>
+  )
+
+  const startOverAndDismissButtons = (
+    <>
+      <Button variant="text" label={t`Start over`} onPress={() => setIsConfirmingClear(true)} />
+      <Button variant="text" label={t`Not now`} onPress={dismiss} />
     </>
   )
 
@@ -66,7 +80,23 @@ export function AccountProblemSheet(): ReactElement {
         ),
       }
     }
-    const isGuest = authProvider === 'anonymous'
+    if (switchUserId) {
+      return {
+        title: t`Finish signing in`,
+        message: t`You’re signed in, but your account hasn’t opened yet. Opening it replaces the guest notes on this phone, so export any you want to keep.`,
+        actions: (
+          <>
+            <ExportJournalButton variant="outline" />
+            <Button
+              label={t`Open my account`}
+              isLoading={switching.isPending}
+              onPress={() => switching.mutate(switchUserId)}
+            />
+            {startOverAndDismissButtons}
+          </>
+        ),
+      }
+    }
     return {
       title: isGuest ? t`This phone can’t reach your account` : t`Sign in again`,
       message: isGuest
@@ -79,8 +109,7 @@ export function AccountProblemSheet(): ReactElement {
           ) : (
             <ProviderButtons providers={[authProvider]} mutation={signingIn} />
           )}
-          <Button variant="text" label={t`Start over`} onPress={() => setIsConfirmingClear(true)} />
-          <Button variant="text" label={t`Not now`} onPress={dismiss} />
+          {startOverAndDismissButtons}
         </>
       ),
     }
@@ -89,11 +118,14 @@ export function AccountProblemSheet(): ReactElement {
   return (
     <Sheet
       {...getContent()}
-      isOpen={isDeleted || (accountProblem !== null && !isDismissed)}
-      isDismissible={!isDeleted && !signingIn.isPending}
+      isOpen={isDeleted || (accountProblem !== null && !isDismissed && !isLoading)}
+      isDismissible={!isDeleted && !signingIn.isPending && !switching.isPending}
       onClose={dismiss}
     >
-      <FailureNotice error={clearing.error ?? signingIn.error} outcome={signingIn.data} />
+      <FailureNotice
+        error={clearing.error ?? signingIn.error ?? switching.error}
+        outcome={signingIn.data}
+      />
     </Sheet>
   )
 }

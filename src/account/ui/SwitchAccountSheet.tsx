@@ -23,7 +23,7 @@ function GuestContents(): ReactNode {
       <Notice
         icon="book-open"
         title={t`As a guest you have ${notes} and ${books}.`}
-        message={t`Export your journal first to keep a copy.`}
+        message={t`Export your Journal first to keep a copy.`}
       />
       {proActive && (
         <Text variant="bodySm">{t`To bring Plus with you, choose Restore purchase afterwards.`}</Text>

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
 import { getUser } from '@domain/records'
 import { createTestAccount, type TestDevice } from '@test/harness'
 import { flushUpdates, renderRoute } from '@test/harness/renderApp'
@@ -59,4 +59,13 @@ it('when there is nothing to restore, says so', async () => {
   await press('button', /Restore purchase/)
 
   expect(await screen.findByText('No active subscription found.')).toBeOnTheScreen()
+})
+
+it('when a guest’s auth session belongs to another account, offers to finish the switch', async () => {
+  const device = await renderSettings()
+  jest.spyOn(device.services.authentication, 'getUserId').mockResolvedValue('other-user')
+
+  await act(() => device.sync().catch(() => undefined))
+
+  expect(await screen.findByRole('button', { name: 'Open my account' })).toBeOnTheScreen()
 })
