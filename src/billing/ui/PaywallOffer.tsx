@@ -58,6 +58,7 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
   const areTermsFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_TERMS
 
   function getButtonLabel(): string {
+    if (purchase.isUnconfirmed) return t`Check again`
     if (hasNoOffers || purchase.result?.kind === 'error') return t`Try again`
     if (!offer) return t`Subscribe`
     const price = offer.displayPrice
@@ -100,7 +101,7 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
             label={getButtonLabel()}
             isLoading={purchase.isPending}
             isDisabled={restoration.isPending || (!offer && !hasNoOffers)}
-            onPress={submit}
+            onPress={purchase.isUnconfirmed ? restore : submit}
           />
           {areTermsFixed && terms}
         </>
@@ -117,7 +118,7 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
         <OfferPicker
           offers={offers}
           selectedPlan={offer?.plan}
-          isDisabled={isBusy}
+          isDisabled={isBusy || purchase.isUnconfirmed}
           onSelect={selectPlan}
         />
       )}

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native'
 import type { PaywallReason } from '@/routes'
+import { AppError } from '@domain/errors'
 import { createTestAccount } from '@test/harness'
 import { flushUpdates, renderRoute } from '@test/harness/renderApp'
 
@@ -53,4 +54,16 @@ it('when the purchase fails, says so and offers a retry', async () => {
 
   expect(await screen.findByText('The purchase didn’t go through.')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled()
+})
+
+it('when a payment is unconfirmed, confirms it without a second purchase', async () => {
+  const device = await renderPaywall()
+  const purchase = jest.spyOn(device.services.billing, 'purchase')
+  jest.spyOn(device.services.backend, 'call').mockRejectedValueOnce(new AppError('unavailable'))
+  await press('button', 'Subscribe for $39.99 a year')
+
+  await press('button', 'Check again')
+
+  expect(await screen.findByText('Plus is yours')).toBeOnTheScreen()
+  expect(purchase).toHaveBeenCalledTimes(1)
 })

@@ -12,6 +12,8 @@ interface Purchase {
   start(plan: BillingPlan): void
   reset(): void
   isPending: boolean
+  /** The store has charged, and the server has not verified the receipt. */
+  isUnconfirmed: boolean
   /** Null after a completed or cancelled purchase. */
   result: BillingMessage | null
 }
@@ -28,7 +30,8 @@ export function usePurchase(): Purchase {
   function getResult(): BillingMessage | null {
     if (hasErrorCode(error, 'purchase-failed', 'offline')) {
       const title = t`The purchase didn’t go through.`
-      return { kind: 'error', title, message: t`Check your connection and try again.` }
+      const message = t`Check your connection and your payment method, then try again.`
+      return { kind: 'error', title, message }
     }
     if (error) return { kind: 'error', message: getErrorMessage(error) }
     if (data === 'pending') {
@@ -42,5 +45,11 @@ export function usePurchase(): Purchase {
     return null
   }
 
-  return { start: mutate, reset, isPending, result: getResult() }
+  return {
+    start: mutate,
+    reset,
+    isPending,
+    isUnconfirmed: data === 'unconfirmed',
+    result: getResult(),
+  }
 }
