@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
-import { getNoteTarget, type NoteTarget } from '@domain/notes'
-import { detectCrisisLanguage } from '@domain/safety'
 import { getNewNoteDraftKey, getNoteEditDraftKey } from '@/data'
 import type { RouteProps } from '@/routes'
 import { useSession } from '@/session'
-import { Button, CrisisCard, EmptyState, Screen, Text, TextLink } from '@/ui'
+import { Button, CrisisCard, EmptyState, Screen, showToast, Text, TextLink } from '@/ui'
+import { getNoteTarget, type NoteTarget } from '@domain/notes'
+import { detectCrisisLanguage } from '@domain/safety'
 import { editNote, noteEditQuery } from '../operations/editNote'
 import { noteSubjectQuery } from '../operations/getNoteSubject'
 import { saveNote } from '../operations/saveNote'
@@ -18,7 +18,17 @@ function UndoChangesLink(): ReactNode {
   const { t } = useLingui()
   const draft = useNoteDraft()
   if (!draft.isChanged) return null
-  return <TextLink color="primary" label={t`Undo changes`} onPress={() => void draft.clear()} />
+
+  function undoChanges(): void {
+    const typedText = draft.value
+    void draft.clear()
+    showToast({
+      message: t`Changes undone.`,
+      action: { label: t`Redo`, onPress: () => draft.setValue(typedText) },
+    })
+  }
+
+  return <TextLink color="primary" label={t`Undo changes`} onPress={undoChanges} />
 }
 
 interface NoteFormProps {

@@ -18,7 +18,11 @@ async function findLatestNote(records: RecordSet, date: string): Promise<Reminde
 
 async function findLatestQuestion(records: RecordSet): Promise<ReminderQuote | null> {
   const sealedDate = (await getStreak(records)).sealedRanges.at(-1)?.last
-  const line = sealedDate && (await findSealQuestion(records, await getDay(records, sealedDate)))
+  if (!sealedDate) return null
+  const day = await getDay(records, sealedDate)
+  // That day ended with the support message in place of a question.
+  if ((await records.find('note', day.sealNoteId))?.isCrisis) return null
+  const line = await findSealQuestion(records, day)
   return line ? { source: 'mentor', mentorId: line.mentorId, question: line.text } : null
 }
 

@@ -2,7 +2,7 @@ import { getMentor } from '@domain/mentors'
 import { getDayId, getUser } from '@domain/records'
 import { countGraphemes } from '@domain/text'
 import { findSealQuestion } from '@domain/today'
-import { completeTasks, createTestAccount, readAgenda, sealToday } from '@test/harness'
+import { completeTasks, createTestAccount, readAgenda, sealToday, writeNote } from '@test/harness'
 import { getUpcomingReminders } from './getUpcomingReminders'
 
 const NEUTRAL_TEXT = { title: 'A few minutes for you', body: 'Today is ready when you are.' }
@@ -104,6 +104,15 @@ describe('text', () => {
   test('when the note has crisis wording, is neutral', async () => {
     const device = await createDevice()
     await completeTasks(device, 'I want to kill myself.')
+
+    expect((await readReminders(device))[0]).toMatchObject(NEUTRAL_TEXT)
+  })
+
+  test('when the source is the mentor and the seal note has crisis wording, is neutral', async () => {
+    const device = await createDevice({ reminderSource: 'mentor' })
+    await completeTasks(device)
+    await sealToday(device)
+    await writeNote(device, { type: 'day', id: getDayId('2027-03-01') }, 'I want to kill myself.')
 
     expect((await readReminders(device))[0]).toMatchObject(NEUTRAL_TEXT)
   })

@@ -1,4 +1,8 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type Connection, listRecords } from '@/data'
+import { type LocalReader, readLocal, type Session } from '@/session'
+import { getStreakSummary, type StreakSummary } from '@/streak'
+import { getChapterAllowance } from '@domain/access'
 import { addDays, getLocalTime, isEvening, type Moment } from '@domain/calendar'
 import {
   getDay,
@@ -16,20 +20,20 @@ import {
   getAgenda,
   type MentorLine,
 } from '@domain/today'
-import { type Connection, listRecords } from '@/data'
-import { type LocalReader, readLocal, type Session } from '@/session'
-import { getStreakSummary, type StreakSummary } from '@/streak'
 import { getEarnedPoints } from './getEarnedPoints'
 import { getSealResponse, type SealResponse } from './getSealResponse'
 
 export interface MorningBanner {
   quote: string | null
+  /** False when `quote` is from a task note, which may have been written at any time of day. */
+  isSealNote: boolean
   mentorLine: MentorLine | null
 }
 
 export interface Today {
   agenda: Agenda
   banner: MorningBanner | null
+  canOpenChapter: boolean
   canSeal: boolean
   completions: { task: Task; points: StatPoints }[]
   hasActiveBook: boolean
@@ -50,7 +54,8 @@ async function findMorningBanner(records: RecordSet, date: string): Promise<Morn
   if (!yesterday.sealed) return null
   const note = await findDayQuote(records, yesterday)
   const mentorLine = await findMorningLine(records, yesterday)
-  return note || mentorLine ? { quote: note?.text ?? null, mentorLine } : null
+  if (!note && !mentorLine) return null
+  return { quote: note?.text ?? null, isSealNote: Boolean(note?.dayId), mentorLine }
 }
 
 async function findLatestPlan(connection: Connection): Promise<Plan | null> {
@@ -70,6 +75,7 @@ export async function getToday(reader: LocalReader): Promise<Today> {
   return {
     agenda,
     banner: await findMorningBanner(records, date),
+    canOpenChapter: (await getChapterAllowance(records, date, moment)).refusal === null,
     canSeal: await canSealDay(records, agenda.day, moment.timestamp),
     completions,
     hasActiveBook,

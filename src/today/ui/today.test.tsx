@@ -6,6 +6,7 @@ import {
   openNextChapter,
   readAgenda,
   sealDates,
+  sealToday,
   TEST_STEM,
   writeNote,
 } from '@test/harness'
@@ -58,6 +59,53 @@ describe('Today', () => {
     await renderRoute(device, 'Tabs')
 
     expect(await screen.findByRole('button', { name: 'Seal yesterday' })).toBeOnTheScreen()
+  })
+
+  test('when the banner quotes a task note, does not date it to last night', async () => {
+    const device = await createOpenAccount()
+    await sealDates(device, '2027-03-01', '2027-03-01')
+    device.setLocalTime('2027-03-02 09:00')
+
+    await renderRoute(device, 'Tabs')
+
+    expect(await screen.findByText('Yesterday you wrote')).toBeOnTheScreen()
+  })
+
+  test('when every task is skipped, keeps them in view', async () => {
+    const device = await createOpenAccount()
+    const { openTasks } = await readAgenda(device)
+    for (const { id: taskId } of openTasks) {
+      await device.run({ type: 'skipTask', payload: { taskId, date: '2027-03-01' } })
+    }
+
+    await renderRoute(device, 'Tabs')
+
+    expect(await screen.findAllByText('Skipped')).toHaveLength(openTasks.length)
+  })
+
+  test('when the free chapter went to a stopped book, says that the next one waits', async () => {
+    const device = await createTestAccount({ bookIds: ['book', 'other'] })
+    device.setLocalTime('2027-04-01 09:00')
+    await openNextChapter(device)
+    const planId = (await readAgenda(device)).sections[0].plan.id
+    await device.run({ type: 'stopBook', payload: { planId } })
+
+    await renderRoute(device, 'Tabs')
+
+    expect(await screen.findByText(/waiting for tomorrow/)).toBeOnTheScreen()
+  })
+
+  test('when the seal note has crisis wording, does not advertise Plus', async () => {
+    const device = await createOpenAccount()
+    device.setLocalTime('2027-03-14 21:00')
+    await completeTasks(device)
+    await sealToday(device)
+    await writeNote(device, { type: 'day', id: 'day:2027-03-14' }, 'I want to kill myself.')
+
+    await renderRoute(device, 'Tabs')
+    await screen.findByText('You deserve a real person right now')
+
+    expect(screen.queryByText('See what Plus adds')).toBeNull()
   })
 
   test('when there is no book, leads to Book Search', async () => {
@@ -172,6 +220,19 @@ describe('a Do task', () => {
   })
 })
 
+test('when the changes to a note are undone by mistake, Redo returns the typed text', async () => {
+  const device = await createOpenAccount()
+  await writeNote(device, { type: 'task', id: REFLECT_TASK.taskId }, 'The sofa.')
+  const [{ id: noteId }] = await listNotes(device)
+  await renderRoute(device, 'NoteEditor', { noteId })
+  await typeNote('The sofa, and the stairs.')
+  await pressButton('Undo changes')
+
+  await pressButton('Redo')
+
+  expect(screen.getByLabelText('Your note')).toHaveDisplayValue('The sofa, and the stairs.')
+})
+
 test('when several books are active, Seal Day schedules the chosen one', async () => {
   const device = await createOpenAccount({ bookIds: ['book', 'other'] })
   await completeTasks(device)
@@ -183,4 +244,17 @@ test('when several books are active, Seal Day schedules the chosen one', async (
 
   const day = await device.read(({ records }) => records.get('day', 'day:2027-03-02'))
   expect(day.chapterIds).toEqual(['chapter:book:2'])
+})
+
+test('when a second seal note has crisis wording, Seal Day shows the support message', async () => {
+  const device = await createOpenAccount()
+  await completeTasks(device)
+  await sealToday(device)
+  await writeNote(device, { type: 'day', id: 'day:2027-03-01' }, 'From another device.')
+  await renderRoute(device, 'SealDay', { date: '2027-03-01' })
+  await typeNote('I want to kill myself.')
+
+  await pressButton('Seal Day')
+
+  expect(await screen.findByText('You deserve a real person right now')).toBeOnTheScreen()
 })

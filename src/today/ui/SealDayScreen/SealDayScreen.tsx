@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import type { RouteProps } from '@/routes'
 import { useSession } from '@/session'
 import { Screen } from '@/ui'
+import { detectCrisisLanguage } from '@domain/safety'
 import { sealSummaryQuery } from '../../operations/getSealSummary'
 import { SealNoteStep } from './SealNoteStep'
 import { SealPress } from './SealPress'
@@ -11,10 +12,17 @@ import { SealResult } from './SealResult'
 /** The step follows the user, not the data: a seal from another device must not hide a note. */
 function SealSteps({ date }: { date: string }): ReactElement {
   const { data: summary } = useQuery(sealSummaryQuery(useSession(), date))
-  const [step, setStep] = useState<'note' | 'press' | 'result'>('note')
+  const [step, setStep] = useState<'note' | 'press' | 'result' | 'support'>('note')
+
+  // `summary` reflects only the day's first seal note, which another device may have written.
+  function advanceFromNote(noteText: string): void {
+    setStep(detectCrisisLanguage(noteText) ? 'support' : 'press')
+  }
 
   if (!summary) return <Screen />
-  if (step === 'note') return <SealNoteStep summary={summary} onSealed={() => setStep('press')} />
+  if (step === 'support')
+    return <SealResult summary={{ ...summary, response: { status: 'crisis' } }} />
+  if (step === 'note') return <SealNoteStep summary={summary} onSealed={advanceFromNote} />
   if (step === 'result' || summary.response.status === 'crisis') {
     return <SealResult summary={summary} />
   }

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { PlanChapter } from '@domain/today'
 import { formatLongDate } from '@/intl'
 import { NoteDraftField, NoteDraftProvider, NoteSubmitButton } from '@/notes'
 import { useSession } from '@/session'
 import { StreakCarePanel } from '@/streak'
 import { BookCover, Contour, Option, Screen, SectionHeading, Text } from '@/ui'
+import type { PlanChapter } from '@domain/today'
 import type { SealSummary } from '../../operations/getSealSummary'
 import { getSealDraftKey, sealDay } from '../../operations/sealDay'
 
@@ -21,7 +21,7 @@ interface BookChoiceProps {
 function BookChoice({ choices, selectedChapterId, onSelect }: BookChoiceProps): ReactElement {
   const { t } = useLingui()
   return (
-    <View role="radiogroup" style={styles.choices}>
+    <View role="radiogroup" aria-label={t`Tomorrow’s book`} style={styles.choices}>
       <SectionHeading size="small" title={t`Which book comes tomorrow?`} />
       {choices.map(({ plan, chapter: { id, order, title } }) => (
         <Option
@@ -39,7 +39,7 @@ function BookChoice({ choices, selectedChapterId, onSelect }: BookChoiceProps): 
 
 interface SealNoteStepProps {
   summary: SealSummary
-  onSealed: () => void
+  onSealed: (noteText: string) => void
 }
 
 export function SealNoteStep({ summary, onSealed }: SealNoteStepProps): ReactElement {
@@ -52,7 +52,7 @@ export function SealNoteStep({ summary, onSealed }: SealNoteStepProps): ReactEle
 
   async function seal(noteText: string): Promise<void> {
     await sealDay(session, { date: day.date, nextChapterId }, noteText)
-    onSealed()
+    onSealed(noteText)
   }
 
   return (

@@ -6,11 +6,11 @@ import { getNewNoteDraftKey } from '@/data'
 import { NoteDraftField, NoteDraftProvider, NoteSubmitButton, useNoteDraft } from '@/notes'
 import { KeepPracticeToggle } from '@/practices'
 import { useSession } from '@/session'
-import { playHaptic } from '@/ui'
 import { completeTask } from '../../operations/completeTask'
 import type { TaskDetail } from '../../operations/getTaskDetail'
 import { AddNoteRow } from './AddNoteRow'
 import { ChecklistCard } from './ChecklistCard'
+import { playCompletionHaptic } from './playCompletionHaptic'
 import { TaskBrief } from './TaskBrief'
 import { TaskFrame } from './TaskFrame'
 
@@ -38,7 +38,7 @@ export function OpenDoTask({ detail }: { detail: TaskDetail }): ReactElement {
 
   async function complete(noteText: string): Promise<void> {
     await completeTask(session, task.id, noteText)
-    playHaptic('success')
+    playCompletionHaptic(noteText)
   }
 
   return (

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { getNewNoteDraftKey } from '@/data'
 import { NoteDraftField, NoteDraftProvider, NoteSubmitButton, saveNote } from '@/notes'
 import { useSession } from '@/session'
-import { playHaptic } from '@/ui'
 import type { TaskDetail } from '../../operations/getTaskDetail'
+import { playCompletionHaptic } from './playCompletionHaptic'
 import { TaskBrief } from './TaskBrief'
 import { TaskFrame } from './TaskFrame'
 
@@ -16,7 +16,7 @@ export function OpenReflectTask({ detail }: { detail: TaskDetail }): ReactElemen
 
   async function saveAndComplete(text: string): Promise<void> {
     await saveNote(session, target, text)
-    playHaptic('success')
+    playCompletionHaptic(text)
   }
 
   return (

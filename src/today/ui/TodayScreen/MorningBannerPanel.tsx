@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getMentor } from '@domain/mentors'
-import { collapseWhitespace, truncateText } from '@domain/text'
 import { MentorMedallion, ReportMessageButton } from '@/mentors'
 import { InversePanel, Text } from '@/ui'
+import { getMentor } from '@domain/mentors'
+import { collapseWhitespace, truncateText } from '@domain/text'
 import type { MorningBanner } from '../../operations/getToday'
 
 const MAX_QUOTE_GRAPHEMES = 160
@@ -20,7 +20,9 @@ export function MorningBannerPanel({ banner }: { banner: MorningBanner }): React
     <InversePanel style={styles.panel}>
       {quote ? (
         <View style={styles.quote}>
-          <Text variant="labelSm" color="onInverseAccent">{t`Last night you wrote`}</Text>
+          <Text variant="labelSm" color="onInverseAccent">
+            {banner.isSealNote ? t`Last night you wrote` : t`Yesterday you wrote`}
+          </Text>
           <Text variant="readerLg" color="onInverse">{t`“${quote}”`}</Text>
         </View>
       ) : null}

@@ -4,16 +4,26 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { PlanChapter } from '@domain/today'
 import { Contour, OutlineRing, Text, TextLink, useThemeColors } from '@/ui'
+import type { PlanChapter } from '@domain/today'
 
-export function NextChapterView({ plan, chapter }: PlanChapter): ReactElement {
+interface NextChapterViewProps extends PlanChapter {
+  /** False when the date's chapter allowance is used. */
+  canOpen: boolean
+}
+
+export function NextChapterView({ plan, chapter, canOpen }: NextChapterViewProps): ReactElement {
   const { t } = useLingui()
   const navigation = useNavigation()
   const colors = useThemeColors()
   const bookTitle = plan.book.title
   const { order } = chapter
   const taskCount = chapter.taskIds.length
+  const tasks = plural(taskCount, {
+    2: 'Two small tasks',
+    3: 'Three small tasks',
+    other: '# small tasks',
+  })
 
   return (
     <View style={styles.view}>
@@ -30,7 +40,7 @@ export function NextChapterView({ plan, chapter }: PlanChapter): ReactElement {
         {chapter.title}
       </Text>
       <Text variant="bodySm" color="secondary" align="center">
-        {t`${plural(taskCount, { 2: 'Two small tasks', 3: 'Three small tasks', other: '# small tasks' })}, ready when you are.`}
+        {canOpen ? t`${tasks}, ready when you are.` : t`${tasks}, waiting for tomorrow.`}
       </Text>
     </View>
   )

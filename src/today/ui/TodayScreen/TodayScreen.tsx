@@ -48,16 +48,22 @@ function getLayout(today: Today): TodayLayout {
   const banner = today.banner && <MorningBannerPanel banner={today.banner} />
   const earlierTasks = <EarlierTasks taskIds={earlierTaskIds} />
 
-  if (openTasks.length > 0 || completedTasks.length > 0) {
-    const hasOpenTasks = openTasks.length > 0
-    const isAllowanceUnused = day.chapterIds.length === 0
+  const hasOpenTasks = openTasks.length > 0
+  // Skipped tasks stay in view, because doing one may be the only way to seal the day.
+  const hasOnlySkippedTasks =
+    today.hasActiveBook && sections.length > 0 && !hasOpenTasks && completedTasks.length === 0
+
+  if (hasOpenTasks || hasOnlySkippedTasks || completedTasks.length > 0) {
+    const hasTaskCards = hasOpenTasks || hasOnlySkippedTasks
+    const isChapterOffered =
+      day.chapterIds.length === 0 || (hasOnlySkippedTasks && today.canOpenChapter)
     return {
       body: (
         <>
-          {hasOpenTasks && banner}
-          {hasOpenTasks ? <OpenTasksView sections={sections} /> : <AllDoneView today={today} />}
+          {hasTaskCards && banner}
+          {hasTaskCards ? <OpenTasksView sections={sections} /> : <AllDoneView today={today} />}
           {earlierTasks}
-          {isAllowanceUnused && next && <OpenChapterButton chapter={next.chapter} variant="text" />}
+          {isChapterOffered && next && <OpenChapterButton chapter={next.chapter} variant="text" />}
         </>
       ),
       footer: sealButton,
@@ -69,7 +75,7 @@ function getLayout(today: Today): TodayLayout {
       body: (
         <>
           {banner}
-          <NextChapterView {...next} />
+          <NextChapterView {...next} canOpen={today.canOpenChapter} />
           {earlierTasks}
         </>
       ),
@@ -109,7 +115,8 @@ export function TodayScreen(): ReactElement {
       <OfflineNotice />
       <HistoryNotice />
       <StreakCarePanel summary={today.streak} />
-      <FullAccessNotice />
+      {/* Nothing is offered for sale beside the support message. */}
+      {today.sealResponse.status !== 'crisis' && <FullAccessNotice />}
       {body}
       <ReminderOfferSheet />
     </Screen>
