@@ -8,7 +8,7 @@ const ERROR_MESSAGES: Record<ErrorCode, MessageDescriptor> = {
   offline: msg`You’re offline. Everything you saved is safe on this phone. Try again when you’re connected.`,
   timeout: msg`That took too long. Everything you saved is safe. Please try again.`,
   unavailable: msg`We can’t reach Heartwood just now. Everything you saved is safe. Try again in a moment.`,
-  unauthenticated: msg`We couldn’t confirm it’s you. Your notes are safe on this phone. Reopen Heartwood and try again.`,
+  unauthenticated: msg`We couldn’t confirm it’s you. Your notes are safe on this phone. See Account in Settings for what to do.`,
   'account-deleted': msg`This account has been deleted. You can start fresh whenever you like.`,
 
   'invalid-input': msg`Something there doesn’t look right. Check it and try again.`,
@@ -18,11 +18,11 @@ const ERROR_MESSAGES: Record<ErrorCode, MessageDescriptor> = {
 
   'task-hidden': msg`This task isn’t ready yet. It will appear on Today when its morning comes.`,
   'note-required': msg`Write a few words of your own first. One line is enough.`,
-  'note-changed': msg`This note was changed on another device. Open it again to see the latest.`,
-  'chapter-locked': msg`This chapter comes later. Finish the one before it to open it.`,
+  'note-changed': msg`This note was changed on another device, so it wasn’t deleted. The latest is in your Journal.`,
+  'chapter-locked': msg`This chapter can’t open yet. Open the one before it first, or resume the book if you stopped it.`,
   'chapter-limit-free': msg`You’ve opened today’s chapter. The next one will be waiting tomorrow.`,
   'chapter-limit-paid': msg`That’s all the chapters for today. The next one will be waiting tomorrow.`,
-  'book-limit': msg`The free plan holds one book at a time. Finish your current book, or subscribe to add another.`,
+  'book-limit': msg`The free plan holds one book at a time. Finish or stop your current book, or subscribe to add another.`,
   'day-sealed': msg`This day is already sealed. Your next tasks arrive in the morning.`,
   'day-incomplete': msg`Finish one task first, then you can seal the day.`,
   'rescue-unavailable': msg`This day can’t be rescued. Your points and notes are safe, and sealing today keeps you growing.`,
@@ -38,7 +38,7 @@ const ERROR_MESSAGES: Record<ErrorCode, MessageDescriptor> = {
   'generation-failed': msg`We couldn’t finish writing this. Everything you entered is safe. Please try again.`,
   'model-not-configured': msg`Heartwood can’t write plans or replies just now. Everything you saved is safe. Try again later.`,
   'book-unknown': msg`We don’t know this book well enough to do it justice. Check the title, or choose another.`,
-  'book-unsuitable': msg`This book doesn’t turn into daily tasks well. Try another one.`,
+  'book-unsuitable': msg`We can’t turn this book into daily tasks that suit you. Try another one.`,
 
   'sign-in-failed': msg`Sign-in didn’t finish. Your progress is safe on this phone. Please try again.`,
   'credential-in-use': msg`That sign-in already has a Heartwood account. Switch to it, or use a different sign-in.`,

@@ -20,6 +20,11 @@ function Credits(): ReactElement {
           {t`Titles belong to their authors and publishers, who are not affiliated with Heartwood. Tasks are written with AI and are not quotations. Mentors are AI interpretations, not the real people.`}
         </Text>
       </SettingsSection>
+      <SettingsSection title={t`Book search`}>
+        <Text variant="bodySm" color="secondary">
+          {t`The list of other titles is an edited selection from goodbooks-10k by Zygmunt Zając, with additions, under CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0).`}
+        </Text>
+      </SettingsSection>
       <SettingsSection title={t`Type and icons`}>
         <Text variant="bodySm" color="secondary">
           {t`Fraunces is by Undercase Type and Figtree by Erik Kennedy, under the SIL Open Font License. Feather icons are by Cole Bemis, under the MIT License.`}

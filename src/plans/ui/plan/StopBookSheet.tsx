@@ -28,7 +28,7 @@ export function StopBookSheet({ plan, isOpen, onClose }: StopBookSheetProps): Re
       isOpen={isOpen}
       onClose={onClose}
       title={t`Stop ${title} for now?`}
-      message={t`Its tasks leave Today. Your notes stay in the Journal, and you can resume where you left off. The free plan holds one book at a time.`}
+      message={t`Its tasks leave Today. Your notes stay in the Journal, and you can resume where you left off. On the free plan, resuming waits until no other book is in progress.`}
       actions={
         <>
           <Button label={t`Stop for now`} isLoading={stop.isPending} onPress={stop.mutate} />
