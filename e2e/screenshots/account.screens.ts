@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
 import {
   deleteAccount,
@@ -7,6 +8,14 @@ import {
   startDevice,
 } from '../support/accountSteps'
 import { relaunch, resumeApp, setConnected, setSignInMode } from '../support/devControls'
+
+async function relaunchWithoutAuthSession(page: Page) {
+  await page.evaluate(() => {
+    const keys = Object.keys(localStorage).filter((key) => key.includes('firebase:authUser'))
+    for (const key of keys) localStorage.removeItem(key)
+  })
+  await relaunch(page)
+}
 
 test('signing in from the welcome screen', async ({ page }) => {
   await startDevice(page)
@@ -75,11 +84,7 @@ test('a lost session', async ({ page }) => {
   await startDevice(page, 'day1')
   await openSettings(page)
   await linkIdentity(page, 'Google')
-  await page.evaluate(() => {
-    const keys = Object.keys(localStorage).filter((key) => key.includes('firebase:authUser'))
-    for (const key of keys) localStorage.removeItem(key)
-  })
-  await relaunch(page)
+  await relaunchWithoutAuthSession(page)
   await expect(page.getByRole('heading', { name: 'Sign in again' })).toBeVisible()
   await captureScreen(page, 'session-lost')
 
@@ -90,4 +95,12 @@ test('a lost session', async ({ page }) => {
   await openSettings(page)
   await page.getByText('This phone isn’t syncing.').scrollIntoViewIfNeeded()
   await captureScreen(page, 'settings-not-syncing')
+})
+
+test('a guest’s lost session', async ({ page }) => {
+  await startDevice(page, 'day1')
+  await expect(getButton(page, 'Settings')).toBeVisible()
+  await relaunchWithoutAuthSession(page)
+  await expect(page.getByText('This phone can’t reach your account')).toBeVisible()
+  await captureScreen(page, 'session-lost-guest', { small: true })
 })

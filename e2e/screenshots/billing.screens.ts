@@ -1,6 +1,13 @@
 import { captureScreen, expect, test } from '../support'
-import { getButton, openPaywall, openSettings, startDevice } from '../support/accountSteps'
-import { setBillingMode, setTime, simulateStoreEvent } from '../support/devControls'
+import {
+  buyYearlyPlan,
+  getButton,
+  linkIdentity,
+  openPaywall,
+  openSettings,
+  startDevice,
+} from '../support/accountSteps'
+import { loadSeed, setBillingMode, setTime, simulateStoreEvent } from '../support/devControls'
 
 test('the Paywall and its results', async ({ page }) => {
   await startDevice(page, 'freeTier', { billingMode: 'failure' })
@@ -54,4 +61,54 @@ test('the notice before full access ends', async ({ page }) => {
 
   await getButton(page, 'See what Plus adds').click()
   await captureScreen(page, 'paywall-during-full-access')
+})
+
+test('the Paywall for a second chapter and a second book', async ({ page }) => {
+  await startDevice(page, 'freeTier')
+  await getButton(page, /^Plan of/)
+    .first()
+    .click()
+  await getButton(page, /· Available$/).click()
+  await expect(page.getByRole('radio', { name: /Yearly/ })).toBeVisible()
+  await captureScreen(page, 'paywall-chapter')
+
+  await getButton(page, 'Close').click()
+  await getButton(page, 'Your books').click()
+  await getButton(page, 'Add a book').click()
+  await page.getByRole('searchbox').fill('deep work')
+  await expect(page.getByText('Ready to open')).toBeVisible()
+  await getButton(page, /^Deep Work,/)
+    .first()
+    .click()
+  await expect(page.getByRole('radio', { name: /Yearly/ })).toBeVisible()
+  await captureScreen(page, 'paywall-book')
+})
+
+test('an unconfirmed payment', async ({ page }) => {
+  await startDevice(page, 'freeTier')
+  await openSettings(page)
+  await openPaywall(page)
+  await page.route('**/recordEntitlement', (route) =>
+    route.fulfill({ json: { result: { proActive: false } } }),
+  )
+
+  await getButton(page, /Subscribe for/).click()
+  await expect(page.getByText('The store has your payment.')).toBeVisible()
+  await captureScreen(page, 'paywall-unconfirmed', { small: true })
+})
+
+test('a purchase that a signed-in account holds', async ({ page }) => {
+  await startDevice(page, 'day1')
+  await openSettings(page)
+  await openPaywall(page)
+  await buyYearlyPlan(page)
+  await linkIdentity(page, 'Google')
+
+  await loadSeed(page, 'day1')
+  await openSettings(page)
+  await openPaywall(page)
+  await expect(page.getByRole('radio', { name: /Yearly/ })).toBeVisible()
+  await getButton(page, 'Restore purchase').last().click()
+  await expect(page.getByText('That subscription belongs to another')).toBeVisible()
+  await captureScreen(page, 'paywall-purchase-in-use')
 })

@@ -102,6 +102,10 @@ test('chat on the free tier', async ({ page }) => {
   await sendMessage(page, 'Then I will begin again tomorrow.')
   await expect(getButton(page, 'Get 50 a day with Plus')).toBeVisible()
   await captureScreen(page, 'chat-limit', ALL_SIZES)
+
+  await getButton(page, 'Get 50 a day with Plus').click()
+  await expect(page.getByRole('radio', { name: /Yearly/ })).toBeVisible()
+  await captureScreen(page, 'paywall-chat')
 })
 
 test('a long chat', async ({ page }) => {
