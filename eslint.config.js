@@ -145,7 +145,7 @@ module.exports = defineConfig(
     rules: {
       'jest/expect-expect': [
         'error',
-        { assertFunctionNames: ['expect*', 'assert*', 'fc.assert', 'reportFigure'] },
+        { assertFunctionNames: ['expect*', 'assert*', 'fc.assert', 'report*'] },
       ],
     },
   },

@@ -1,5 +1,5 @@
 export * from './fallbackLines'
 export * from './getEarnedMentorIds'
-export type * from './mentor'
+export * from './mentor'
 export * from './mentors'
 export * from './selectFirstMentor'

@@ -47,6 +47,14 @@ export class RecordSet {
     return record
   }
 
+  /** Like `get`, but returns null for a deleted record. */
+  async getUnlessDeleted<Type extends RecordType>(
+    type: Type,
+    id: string,
+  ): Promise<RecordOfType<Type> | null> {
+    return (await this.find('tombstone', id)) ? null : this.get(type, id)
+  }
+
   put(record: StoredRecord): void {
     this.writtenRecords.set(record.id, record)
   }

@@ -1,2 +1,3 @@
+export * from './adultAge'
 export * from './detectCrisisLanguage'
 export * from './getHelpline'

@@ -1,6 +1,6 @@
 import { createRecordSet, openDatabase } from '@/data'
 import type { Services } from '@/services'
-import { type BatchSizes, createSyncEngine } from '@/sync'
+import { type BatchSizes, createSyncEngine, findHistoryProgress } from '@/sync'
 import { createQueryClient, refreshQueries } from './queryClient'
 import { getMoment, type Session } from './Session'
 
@@ -38,6 +38,7 @@ export async function openSession(
       createRecordSet(connection).find('user', 'user'),
     )
     if (!user) await sync.pullCurrentRecords()
+    sync.status.setState({ historyProgress: await database.read(findHistoryProgress) })
   } catch (error) {
     await closeSession(session)
     throw error

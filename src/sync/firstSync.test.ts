@@ -92,3 +92,11 @@ test('when the connection drops between pages, resumes after the stored page', a
   expect(spy.mock.calls.filter(([, cursor]) => cursor === null)).toHaveLength(1)
   expect(await listNotes(device)).toHaveLength(5)
 })
+
+test('when the app launches offline before its history has arrived, still reports progress', async () => {
+  device.services.connectivity.setConnected(false)
+
+  await device.relaunch()
+
+  expect(device.session.sync.status.getState().historyProgress).toBe(0)
+})

@@ -13,6 +13,22 @@ interface PullState {
   cursor: RecordCursor | null
   /** False between the pages of one pull, when the cursor can be inside a revision. */
   isComplete: boolean
+  /** The account's revision when the page was read. */
+  accountRevision: number
+}
+
+async function getPullState(connection: Connection): Promise<PullState> {
+  const state = await getLocalValue<PullState>(connection, PULL_STATE_KEY)
+  return state ?? { cursor: null, isComplete: false, accountRevision: 1 }
+}
+
+function getProgress({ cursor, isComplete, accountRevision }: PullState): number | null {
+  return isComplete ? null : Math.min(1, (cursor?.revision ?? 0) / accountRevision)
+}
+
+/** Returns how far an interrupted pull got, or null when the last one was complete. */
+export async function findHistoryProgress(connection: Connection): Promise<number | null> {
+  return getProgress(await getPullState(connection))
 }
 
 /**
@@ -36,20 +52,17 @@ async function applyServerRecords(
 
 async function pullPages(context: SyncContext, revision: number): Promise<boolean> {
   const { userId, database, backend, batchSizes } = context
-  let state = (await database.read((connection) =>
-    getLocalValue<PullState>(connection, PULL_STATE_KEY),
-  )) ?? { cursor: null, isComplete: false }
+  let state = await database.read(getPullState)
   if (state.isComplete && state.cursor?.revision === revision) return true
 
   do {
-    if (!state.isComplete) {
-      context.onHistoryProgress(Math.min(1, (state.cursor?.revision ?? 0) / revision))
-    }
+    context.onHistoryProgress(getProgress(state))
     const page = await backend.listRecords(userId, state.cursor, batchSizes.recordsPerPage)
     const last = page.at(-1)
     const nextState: PullState = {
       cursor: last ? { revision: last.revision, id: last.record.id } : state.cursor,
       isComplete: page.length < batchSizes.recordsPerPage,
+      accountRevision: revision,
     }
     const records = page.map(({ record }) => record)
     const isApplied = await applyServerRecords(context, records, (connection) =>

@@ -17,12 +17,12 @@ import { createNote } from './saveNote'
 const getRedirectId = (version: string): string => `noteRedirect:${version}`
 
 /** After a conflict, a device's queued changes still name the original note; they follow its copy. */
-async function findNamedNote(
+async function resolveNoteId(
   records: RecordSet,
   { noteId, baseVersion }: Payload<'deleteNote'>,
-): Promise<Note | null> {
+): Promise<string> {
   const redirect = await records.find('noteRedirect', getRedirectId(baseVersion))
-  return records.find('note', redirect?.noteId ?? noteId)
+  return redirect?.noteId ?? noteId
 }
 
 async function replaceText(context: CommandContext, note: Note, text: string): Promise<Note> {
@@ -47,7 +47,7 @@ export async function editNote(
   payload: Payload<'editNote'>,
 ): Promise<void> {
   const { records, commandId } = context
-  const note = await findNamedNote(records, payload)
+  const note = await records.find('note', await resolveNoteId(records, payload))
   const editedNote =
     note?.version === payload.baseVersion
       ? await replaceText(context, note, payload.text)
@@ -88,7 +88,7 @@ export async function deleteNote(
   { records }: CommandContext,
   payload: Payload<'deleteNote'>,
 ): Promise<void> {
-  const note = await findNamedNote(records, payload)
+  const note = await records.getUnlessDeleted('note', await resolveNoteId(records, payload))
   if (!note) return
   if (note.version !== payload.baseVersion) {
     throw new AppError('note-changed', 'The note has text that this device has not seen')

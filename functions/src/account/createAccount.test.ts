@@ -1,5 +1,5 @@
 import { getUser } from '@domain/records'
-import { createTestServer } from '@test/harness'
+import { addTestBook, createTestServer } from '@test/harness'
 
 const REQUEST = { age: 34, goals: ['habits'], aiConsent: true, timeZone: 'Europe/London' }
 
@@ -14,9 +14,21 @@ test('when an account is created, grants 15 days of full access by the server’
   )
 })
 
-test('when the call is repeated later, changes nothing', async () => {
+test('when the call is repeated on an unused account, takes its consent and keeps the dates', async () => {
   const server = createTestServer()
   const userId = await server.createAccount()
+  const { fullAccessUntil } = await getUser(server.readRecords(userId))
+  server.clock.setTime('2027-06-01T00:00:00Z')
+
+  await server.call(userId, 'createAccount', { ...REQUEST, aiConsent: false })
+
+  expect(await getUser(server.readRecords(userId))).toMatchObject({ aiConsent: false, fullAccessUntil })
+})
+
+test('when the call is repeated on a used account, changes nothing', async () => {
+  const server = createTestServer()
+  const userId = await server.createAccount()
+  await addTestBook(server, userId, { chapterCount: 1 })
   const documents = server.store.listDocuments('')
   server.clock.setTime('2027-06-01T00:00:00Z')
 

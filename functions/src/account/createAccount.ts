@@ -1,3 +1,4 @@
+import { ADULT_AGE } from '@domain/safety'
 import { addHours } from 'date-fns/addHours'
 import { FULL_ACCESS_DAYS } from '@domain/access'
 import { type CallableRequest, createAccountSchema } from '@domain/api'
@@ -5,14 +6,14 @@ import { AppError } from '@domain/errors'
 import { selectFirstMentor } from '@domain/mentors'
 import { type StoredRecord, type User, ZERO_POINTS } from '@domain/records'
 import type { Handler } from '../callables/Handler'
-import { type AccountDocument, getAccountPath, writeRevision } from '../store'
+import { type AccountDocument, getAccountPath, readRecords, writeRevision } from '../store'
 
-const ADULT_AGE = 18
+const FIRST_REVISION = 1
 
 function createAccountRecords(
   request: CallableRequest<'createAccount'>,
   authProvider: User['authProvider'],
-  now: Date,
+  createdAt: Date,
 ): StoredRecord[] {
   const mentorId = selectFirstMentor(request.goals).id
   return [
@@ -20,11 +21,11 @@ function createAccountRecords(
       type: 'user',
       id: 'user',
       authProvider,
-      createdAt: now.toISOString(),
+      createdAt: createdAt.toISOString(),
       age: request.age,
       goals: [...new Set(request.goals)],
       timezone: request.timeZone,
-      fullAccessUntil: addHours(now, FULL_ACCESS_DAYS * 24).toISOString(),
+      fullAccessUntil: addHours(createdAt, FULL_ACCESS_DAYS * 24).toISOString(),
       proActive: false,
       proPlan: null,
       proRenewsAt: null,
@@ -67,7 +68,10 @@ function createAccountRecords(
   ]
 }
 
-/** Only creates: a repeated call changes nothing, so it never extends full access. */
+/**
+ * A repeated call never extends full access. While the account is unused it takes the new choices,
+ * because a user whose first attempt seemed to fail may have withdrawn their consent.
+ */
 export const createAccount: Handler<'createAccount'> = {
   schema: createAccountSchema,
   timeoutSeconds: 30,
@@ -81,13 +85,11 @@ export const createAccount: Handler<'createAccount'> = {
       const [document] = await transaction.getAll([getAccountPath(userId)])
       const account = document as AccountDocument | undefined
       if (account?.deletedAt) throw new AppError('account-deleted', 'The account is being deleted')
-      if (account) return
-      writeRevision(
-        transaction,
-        userId,
-        1,
-        createAccountRecords(request, authProvider, clock.now()),
-      )
+      if (account && account.revision > FIRST_REVISION) return
+      const user = await readRecords(transaction, userId).find('user', 'user')
+      const createdAt = user ? new Date(user.createdAt) : clock.now()
+      const records = createAccountRecords(request, authProvider, createdAt)
+      writeRevision(transaction, userId, FIRST_REVISION, records)
     })
     return null
   },

@@ -28,7 +28,7 @@ export const DAILY_REPLY_LIMIT = 40
 /** Returns the note if it should get a reply. Otherwise it ends the note's `pending` state. */
 async function findNoteToAnswer(records: RecordSet, noteId: string): Promise<Note | null> {
   await records.preload([noteId, 'user'])
-  const note = await records.find('note', noteId)
+  const note = await records.getUnlessDeleted('note', noteId)
   if (note?.replyStatus !== 'pending') return null
   const unansweredNote: Note = { ...note, replyStatus: 'none' }
   if (isReplyPending(note, await getUser(records)) && canSendNote(note)) return note

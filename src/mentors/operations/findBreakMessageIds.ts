@@ -1,7 +1,7 @@
+import { ADULT_AGE } from '@domain/safety'
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 import type { MentorMessage } from '@domain/records'
 
-const ADULT_AGE = 18
 /** A pause of this length counts as a break, and starts a new conversation. */
 const MIN_BREAK_MS = 30 * millisecondsInMinute
 
