@@ -7,7 +7,7 @@ import { useErrorToast } from '@/feedback'
 import { formatLongDate } from '@/intl'
 import { ReportMessageSheet } from '@/mentors'
 import { useSession } from '@/session'
-import { Button, Divider, type IconName, ListRow, Sheet, Text } from '@/ui'
+import { Button, CrisisCard, Divider, type IconName, ListRow, Sheet, Text } from '@/ui'
 import { getMentor } from '@domain/mentors'
 import type { MentorMessage } from '@domain/records'
 import { deleteNoteWithUndo } from '../operations/deleteNoteWithUndo'
@@ -92,7 +92,13 @@ export function NoteActionsSheet({
               text={entry.note.text}
               maxGraphemes={MAX_NOTE_GRAPHEMES}
             />
-            {hasReply && <EntryReply reply={entry.reply} />}
+            {/* For a crisis note, `EntryReply` would open a second sheet. */}
+            {hasReply &&
+              (entry.reply.status === 'crisis' ? (
+                <CrisisCard />
+              ) : (
+                <EntryReply reply={entry.reply} />
+              ))}
             <View style={styles.actions}>
               {getActions(entry).map(({ run, ...rowProps }) => (
                 <View key={rowProps.icon}>

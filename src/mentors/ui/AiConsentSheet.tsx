@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { getErrorMessage } from '@/intl'
 import { useSession } from '@/session'
-import { Button, Notice, Sheet } from '@/ui'
+import { Button, Notice, playHaptic, Sheet } from '@/ui'
 import { grantAiConsent } from '../operations/grantAiConsent'
 
 interface AiConsentSheetProps {
@@ -28,6 +28,7 @@ export function AiConsentSheet({
   const consent = useMutation({
     mutationFn: () => grantAiConsent(session, { enablesReplies: isForReplies }),
     onSuccess: onAccept,
+    onError: () => playHaptic('warning'),
   })
 
   return (

@@ -15,7 +15,7 @@ export function AiRepliesOffScreen(): ReactElement {
       <EmptyState
         icon="message-circle"
         title={t`AI replies are off`}
-        message={t`Nothing you write is sent to AI. You can turn replies on in Settings.`}
+        message={t`No note or message is sent to AI. You can turn replies on in Settings.`}
       />
     </Screen>
   )

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { useIsOnline } from '@/session'
@@ -8,6 +8,8 @@ import { getMentor } from '@domain/mentors'
 import { MentorMedallion } from './MentorMedallion'
 
 const RING_SIZE = 56
+/** During a model outage the request retries without limit, so the spinner stops after this. */
+const ACTIVITY_TIMEOUT_MS = 30_000
 
 interface MentorPendingProps {
   mentorId: string
@@ -21,10 +23,23 @@ export function MentorPending({ mentorId, activity }: MentorPendingProps): React
   const { stroke } = useThemeColors()
   const { shortName } = getMentor(mentorId)
   const medallion = <MentorMedallion mentorId={mentorId} size={38} />
+  const [hasTimedOut, setHasTimedOut] = useState(false)
+  const isActive = isOnline && !hasTimedOut
+
+  useEffect(() => {
+    if (!isOnline) return
+    const timeout = setTimeout(() => setHasTimedOut(true), ACTIVITY_TIMEOUT_MS)
+    return () => clearTimeout(timeout)
+  }, [isOnline])
+
+  function getMessage(): string {
+    if (!isOnline) return t`${shortName} answers when you reconnect.`
+    return hasTimedOut ? t`This is taking a while. Look for it in your Journal later.` : activity
+  }
 
   return (
     <View style={styles.row}>
-      {isOnline ? (
+      {isActive ? (
         <Spinner size={RING_SIZE}>{medallion}</Spinner>
       ) : (
         <OutlineRing size={RING_SIZE} stroke={stroke.control} isDotted>
@@ -32,9 +47,9 @@ export function MentorPending({ mentorId, activity }: MentorPendingProps): React
         </OutlineRing>
       )}
       <View style={styles.text}>
-        {!isOnline && <Text variant="labelLg">{t`Reply pending`}</Text>}
+        {!isActive && <Text variant="labelLg">{t`Reply pending`}</Text>}
         <Text variant="bodySm" color="secondary">
-          {isOnline ? activity : t`${shortName} answers when you reconnect.`}
+          {getMessage()}
         </Text>
       </View>
     </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { getErrorMessage } from '@/intl'
 import { useSession } from '@/session'
-import { Button, Notice, Option, Sheet, showToast } from '@/ui'
+import { Button, Notice, Option, playHaptic, Sheet, showToast } from '@/ui'
 import { reportMessage, type ReportReason } from '../operations/reportMessage'
 
 interface ReportMessageSheetProps {
@@ -25,6 +25,7 @@ export function ReportMessageSheet({ messageId, onClose }: ReportMessageSheetPro
       closeSheet()
       showToast({ message: t`Reported. Thank you for telling us.` })
     },
+    onError: () => playHaptic('warning'),
   })
   const reasons: [ReportReason, string][] = [
     ['harmful', t`It was hurtful or unsafe`],
@@ -57,7 +58,7 @@ export function ReportMessageSheet({ messageId, onClose }: ReportMessageSheetPro
         </>
       }
     >
-      <View role="radiogroup" style={styles.options}>
+      <View role="radiogroup" aria-label={t`Reason`} style={styles.options}>
         {reasons.map(([value, label]) => (
           <Option
             key={value}

@@ -19,7 +19,8 @@ export function StreakSection({ streak }: { streak: StreakSummary }): ReactEleme
   function getDetail(): string {
     if (best === 0) return t`Starts with your first seal`
     if (rescuableDate) return t`Best ${best} · On hold`
-    if (!nextRescueDate) return t`Best ${best} · Rescue ready`
+    // A lapsed streak cannot be rescued.
+    if (!nextRescueDate) return current === 0 ? t`Best ${best}` : t`Best ${best} · Rescue ready`
     const date = formatShortDate(nextRescueDate)
     return t`Best ${best} · Next rescue ${date}`
   }
