@@ -1,4 +1,3 @@
-import '@/ui/configureStyleSheet'
 import { notifyManager } from '@tanstack/react-query'
 import { act, render } from '@testing-library/react-native'
 import { App } from '@/App'

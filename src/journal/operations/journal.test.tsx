@@ -1,4 +1,3 @@
-import '@/ui/configureStyleSheet'
 import { AppState } from 'react-native'
 import { SEAL_NOTES_PARENT_ID } from '@/data'
 import { saveNote } from '@/notes'

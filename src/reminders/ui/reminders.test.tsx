@@ -1,4 +1,3 @@
-import '@/ui/configureStyleSheet'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { deleteNote } from '@/notes'
