@@ -1,12 +1,7 @@
 import { expect, test } from './support'
-import {
-  deleteAccount,
-  getButton,
-  linkIdentity,
-  openSettings,
-  startDevice,
-} from './support/accountSteps'
+import { deleteAccount, linkIdentity, openSettings, startDevice } from './support/accountSteps'
 import { getSharedFiles, getUserId, readServerRecords, resumeApp } from './support/devControls'
+import { getButton } from './support/controls'
 
 test('when a guest switches to an account that is then deleted, offers an export both times', async ({
   errorLog,

@@ -1,14 +1,7 @@
 import { expect, test } from './support'
-import {
-  buyYearlyPlan,
-  getButton,
-  linkIdentity,
-  openPaywall,
-  openSettings,
-  signIn,
-  startDevice,
-} from './support/accountSteps'
+import { buyYearlyPlan, linkIdentity, openPaywall, openSettings, signIn, startDevice } from './support/accountSteps'
 import { getUserId, loadSeed, readServerRecords } from './support/devControls'
+import { getButton } from './support/controls'
 
 test('acceptance check 7: when a free user opens a second chapter, shows the Paywall', async ({
   page,

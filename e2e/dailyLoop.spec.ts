@@ -8,20 +8,8 @@ import {
   setTime,
 } from './support/devControls'
 import { openFirstChapter } from './support/onboardingSteps'
-import {
-  appendToNote,
-  completeDoTask,
-  getButton,
-  getNoteField,
-  getTaskCards,
-  goBack,
-  launchWithSeed,
-  leaveSealResult,
-  MORNING,
-  openTask,
-  saveReflectNote,
-  sealDay,
-} from './support/todaySteps'
+import { appendToNote, completeDoTask, getNoteField, getTaskCards, launchWithSeed, leaveSealResult, MORNING, openTask, saveReflectNote, sealDay } from './support/todaySteps'
+import { getButton, goBack } from './support/controls'
 
 test('acceptance check 4: a Reflect note brings a reply and Mind points', async ({ page }) => {
   await launchWithSeed(page, 'day1')

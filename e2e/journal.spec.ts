@@ -6,14 +6,9 @@ import {
   setAppState,
   setConnected,
 } from './support/devControls'
-import { getNoteRow, getSearchField, openNoteActions, openTab } from './support/journalSteps'
-import {
-  getButton,
-  getNoteField,
-  goBack,
-  launchWithSeed,
-  saveReflectNote,
-} from './support/todaySteps'
+import { getNoteRow, getSearchField, openNoteActions } from './support/journalSteps'
+import { getNoteField, launchWithSeed, saveReflectNote } from './support/todaySteps'
+import { getButton, goBack, openTab } from './support/controls'
 
 const EDITED_TEXT = 'The café gets 100% of my mornings.'
 

@@ -4,14 +4,8 @@ import { openPaywall } from './support/accountSteps'
 import { setConnected } from './support/devControls'
 import { emulateScreen, SMALL_SCREEN } from './support/phone'
 import { scaleText } from './support/scaleText'
-import {
-  getButton,
-  getNoteField,
-  goBack,
-  launchWithSeed,
-  openTask,
-  saveReflectNote,
-} from './support/todaySteps'
+import { getNoteField, launchWithSeed, openTask, saveReflectNote } from './support/todaySteps'
+import { getButton, goBack } from './support/controls'
 
 /** A browser shows no keyboard, so this is what one of 300 points leaves of 360 x 640. */
 const SCREEN_ABOVE_KEYBOARD = {

@@ -1,19 +1,8 @@
 import { expect, test } from './support'
 import { getUserId, openLink, readServerRecords } from './support/devControls'
-import {
-  autoDismissUnlocks,
-  getMessageField,
-  openChat,
-  openStats,
-  sendMessage,
-} from './support/mentorSteps'
-import {
-  completeDoTask,
-  getButton,
-  goBack,
-  launchWithSeed,
-  saveReflectNote,
-} from './support/todaySteps'
+import { autoDismissUnlocks, getMessageField, openChat, sendMessage } from './support/mentorSteps'
+import { completeDoTask, launchWithSeed, saveReflectNote } from './support/todaySteps'
+import { getButton, goBack, openTab } from './support/controls'
 
 test('acceptance check 5: with AI replies off, a note gets no reply and chat is hidden', async ({
   page,
@@ -36,7 +25,7 @@ test('acceptance check 5: with AI replies off, a note gets no reply and chat is 
   await expect(getButton(page, 'Settings')).toBeVisible()
   await expect(getMessageField(page)).toHaveCount(0)
   await expect(getButton(page, /^Chat with /)).toHaveCount(0)
-  await openStats(page)
+  await openTab(page, 'Stats')
   await expect(page.getByRole('heading', { name: 'Stats' })).toBeVisible()
   await expect(getButton(page, /^Mentors/)).toHaveCount(0)
 })

@@ -1,13 +1,8 @@
 import { expect, test } from './support'
 import { setTime } from './support/devControls'
-import { autoDismissUnlocks, openStats, openToday } from './support/mentorSteps'
-import {
-  completeDoTask,
-  getButton,
-  launchWithSeed,
-  leaveSealResult,
-  sealDay,
-} from './support/todaySteps'
+import { autoDismissUnlocks } from './support/mentorSteps'
+import { completeDoTask, launchWithSeed, leaveSealResult, sealDay } from './support/todaySteps'
+import { getButton, openTab } from './support/controls'
 
 test.beforeEach(({ page }) => autoDismissUnlocks(page))
 
@@ -21,7 +16,7 @@ test('acceptance check 9: sealing the seventh day of a streak shows The Flame', 
 
   await expect(page.getByRole('heading', { name: 'The Flame' })).toBeVisible()
   await leaveSealResult(page)
-  await openStats(page)
+  await openTab(page, 'Stats')
   await expect(page.getByRole('heading', { name: '7-day streak' })).toBeVisible()
   await expect(page.getByRole('img', { name: 'The Flame, reached' })).toBeVisible()
 })
@@ -32,19 +27,19 @@ test('acceptance check 10: a rescue keeps the streak, and a miss 10 days later r
   test.slow()
   // The seed misses 13 January.
   await launchWithSeed(page, 'missedDay')
-  await openStats(page)
+  await openTab(page, 'Stats')
   await getButton(page, 'Rescue Wednesday').click()
   await expect(page.getByText('Best 5 · Next rescue 13 Feb')).toBeVisible()
   await expect(page.getByRole('heading', { name: '5-day streak' })).toBeVisible()
 
-  await openToday(page)
+  await openTab(page, 'Today')
   for (let dayOfMonth = 14; dayOfMonth <= 22; dayOfMonth++) {
     await setTime(page, `2027-01-${dayOfMonth}T09:00:00Z`)
     await completeDoTask(page)
     await sealDay(page)
     await leaveSealResult(page)
   }
-  await openStats(page)
+  await openTab(page, 'Stats')
   await expect(page.getByRole('heading', { name: '14-day streak' })).toBeVisible()
 
   await setTime(page, '2027-01-24T09:00:00Z')
@@ -58,7 +53,7 @@ test('when the user drags from the edge of the rings to their centre, selects th
   page,
 }) => {
   await launchWithSeed(page, 'streak6')
-  await openStats(page)
+  await openTab(page, 'Stats')
   await getButton(page, 'Ring history').click()
   await expect(page.getByText('Ring 6')).toBeVisible()
   const rings = page.getByRole('slider', { name: 'Sealed days' })

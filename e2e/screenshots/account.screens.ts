@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
-import {
-  deleteAccount,
-  getButton,
-  linkIdentity,
-  openSettings,
-  startDevice,
-} from '../support/accountSteps'
+import { deleteAccount, linkIdentity, openSettings, startDevice } from '../support/accountSteps'
 import { relaunch, resumeApp, setConnected, setSignInMode } from '../support/devControls'
+import { getButton } from '../support/controls'
 
 async function relaunchWithoutAuthSession(page: Page) {
   await page.evaluate(() => {

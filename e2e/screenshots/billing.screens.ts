@@ -1,13 +1,7 @@
 import { captureScreen, expect, test } from '../support'
-import {
-  buyYearlyPlan,
-  getButton,
-  linkIdentity,
-  openPaywall,
-  openSettings,
-  startDevice,
-} from '../support/accountSteps'
+import { buyYearlyPlan, linkIdentity, openPaywall, openSettings, startDevice } from '../support/accountSteps'
 import { loadSeed, setBillingMode, setTime, simulateStoreEvent } from '../support/devControls'
+import { getButton } from '../support/controls'
 
 test('the Paywall and its results', async ({ page }) => {
   await startDevice(page, 'freeTier', { billingMode: 'failure' })

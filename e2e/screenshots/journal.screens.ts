@@ -1,14 +1,9 @@
 import { captureScreen, expect, test } from '../support'
 import { relaunch, setConnected } from '../support/devControls'
 import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
-import { getNoteRow, getSearchField, openNoteActions, openTab } from '../support/journalSteps'
-import {
-  getButton,
-  getNoteField,
-  goBack,
-  launchWithSeed,
-  saveReflectNote,
-} from '../support/todaySteps'
+import { getNoteRow, getSearchField, openNoteActions } from '../support/journalSteps'
+import { getNoteField, launchWithSeed, saveReflectNote } from '../support/todaySteps'
+import { getButton, goBack, openTab } from '../support/controls'
 
 const ALL_SIZES = { small: true, largeText: true }
 const FILLER = ' I keep circling the same thought, and each time it is a little smaller.'.repeat(12)

@@ -1,15 +1,9 @@
 import { captureScreen, expect, test } from '../support'
 import { setConnected } from '../support/devControls'
 import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
-import {
-  addPracticeNote,
-  getCheckOffs,
-  getKeepSwitch,
-  getNoteRow,
-  openFirstPractice,
-  openTab,
-} from '../support/journalSteps'
-import { getButton, goBack, launchWithSeed, openTask } from '../support/todaySteps'
+import { addPracticeNote, getCheckOffs, getKeepSwitch, getNoteRow, openFirstPractice } from '../support/journalSteps'
+import { launchWithSeed, openTask } from '../support/todaySteps'
+import { getButton, goBack, openTab } from '../support/controls'
 
 const ALL_SIZES = { small: true, largeText: true }
 const LONG_TEXT = 'Frost on the railings. Went anyway, in the wrong shoes. '.repeat(30)

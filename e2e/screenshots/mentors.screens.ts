@@ -1,22 +1,9 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
 import { setConnected, setModelMode, setTime } from '../support/devControls'
-import {
-  autoDismissUnlocks,
-  getMessageField,
-  openChat,
-  openStats,
-  sendMessage,
-} from '../support/mentorSteps'
-import {
-  completeDoTask,
-  getButton,
-  goBack,
-  launchWithSeed,
-  leaveSealResult,
-  saveReflectNote,
-  sealDay,
-} from '../support/todaySteps'
+import { autoDismissUnlocks, getMessageField, openChat, sendMessage } from '../support/mentorSteps'
+import { completeDoTask, launchWithSeed, leaveSealResult, saveReflectNote, sealDay } from '../support/todaySteps'
+import { getButton, goBack, openTab } from '../support/controls'
 
 const ALL_SIZES = { small: true, largeText: true }
 const MODEL_TIMEOUT = { timeout: 60_000 }
@@ -139,7 +126,7 @@ test('the start of a long thread', async ({ page }) => {
 
 test('gallery', async ({ page }) => {
   await launchWithSeed(page, 'freeTier')
-  await openStats(page)
+  await openTab(page, 'Stats')
   await getButton(page, /^Mentors/).click()
   await captureScreen(page, 'mentors', ALL_SIZES)
 

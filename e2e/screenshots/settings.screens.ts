@@ -1,5 +1,6 @@
 import { captureScreen, expect, test } from '../support'
-import { getButton, openSettings, startDevice } from '../support/accountSteps'
+import { openSettings, startDevice } from '../support/accountSteps'
+import { getButton } from '../support/controls'
 
 test('Settings', async ({ page }) => {
   await startDevice(page, 'streak6')

@@ -1,14 +1,8 @@
 import { captureScreen, expect, test } from '../support'
 import { setConnected, setTime } from '../support/devControls'
-import { autoDismissUnlocks, openStats } from '../support/mentorSteps'
-import {
-  completeDoTask,
-  getButton,
-  goBack,
-  launchWithSeed,
-  leaveSealResult,
-  sealDay,
-} from '../support/todaySteps'
+import { autoDismissUnlocks } from '../support/mentorSteps'
+import { completeDoTask, launchWithSeed, leaveSealResult, sealDay } from '../support/todaySteps'
+import { getButton, goBack, openTab } from '../support/controls'
 
 const ALL_SIZES = { small: true, largeText: true }
 const LONG_NOTE = 'I walked the long way home and left my phone in my bag. '.repeat(30)
@@ -17,13 +11,13 @@ test.beforeEach(({ page }) => autoDismissUnlocks(page))
 
 test('first day', async ({ page }) => {
   await launchWithSeed(page, 'day1')
-  await openStats(page)
+  await openTab(page, 'Stats')
   await captureScreen(page, 'stats-first-day')
 })
 
 test('a missed day', async ({ page }) => {
   await launchWithSeed(page, 'missedDay')
-  await openStats(page)
+  await openTab(page, 'Stats')
   await captureScreen(page, 'stats-rescue', ALL_SIZES)
 
   await getButton(page, 'Rescue Wednesday').click()
@@ -40,7 +34,7 @@ test('a streak', async ({ page }) => {
   await completeDoTask(page)
   await sealDay(page, LONG_NOTE)
   await leaveSealResult(page)
-  await openStats(page)
+  await openTab(page, 'Stats')
   await captureScreen(page, 'stats', ALL_SIZES)
 
   await getButton(page, 'Ring history').click()
@@ -49,7 +43,7 @@ test('a streak', async ({ page }) => {
 
 test('120 days', async ({ page }) => {
   await launchWithSeed(page, 'day120')
-  await openStats(page)
+  await openTab(page, 'Stats')
   await captureScreen(page, 'stats-day-120')
 
   await getButton(page, 'Ring history').click()

@@ -1,20 +1,8 @@
 import { captureScreen, expect, test } from '../support'
 import { setConnected, setInitialControls, setModelMode, setTime } from '../support/devControls'
 import { completeOnboarding } from '../support/onboardingSteps'
-import {
-  appendToNote,
-  completeDoTask,
-  getButton,
-  getNoteField,
-  getTaskCards,
-  goBack,
-  launchWithSeed,
-  leaveSealResult,
-  MORNING,
-  openTask,
-  saveReflectNote,
-  sealDay,
-} from '../support/todaySteps'
+import { appendToNote, completeDoTask, getNoteField, getTaskCards, launchWithSeed, leaveSealResult, MORNING, openTask, saveReflectNote, sealDay } from '../support/todaySteps'
+import { getButton, goBack } from '../support/controls'
 
 const ALL_SIZES = { small: true, largeText: true }
 

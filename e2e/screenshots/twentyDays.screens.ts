@@ -2,19 +2,10 @@ import type { Page } from '@playwright/test'
 import { addDays } from '@domain/calendar'
 import { captureScreen, expect, test } from '../support'
 import { setConnected, setInitialControls, setTime } from '../support/devControls'
-import { openTab } from '../support/journalSteps'
 import { autoDismissUnlocks } from '../support/mentorSteps'
 import { openFirstChapter, startBook } from '../support/onboardingSteps'
-import {
-  completeDoTask,
-  getButton,
-  getTaskCards,
-  goBack,
-  leaveSealResult,
-  MORNING,
-  saveReflectNote,
-  sealDay,
-} from '../support/todaySteps'
+import { completeDoTask, getTaskCards, leaveSealResult, MORNING, saveReflectNote, sealDay } from '../support/todaySteps'
+import { getButton, goBack, openTab } from '../support/controls'
 
 const setDay = (page: Page, dayNumber: number) =>
   setTime(page, `${addDays(MORNING.slice(0, 10), dayNumber - 1)}T08:00:00Z`)

@@ -3,11 +3,9 @@ import type { Page } from '@playwright/test'
 import type { SeedName } from '@dev/seeds/seedNames'
 import { type InitialControls, setInitialControls, waitForDevApi } from './devControls'
 import { expect } from './test'
+import { getButton } from './controls'
 
 const START_TIME = '2027-03-01T09:00:00.000Z'
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 
 /** Starts on a seed, or on the welcome screen without one. Returns the device's test login. */
 export async function startDevice(page: Page, seedName?: SeedName, controls: InitialControls = {}) {

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test'
-import { getButton, getNoteField } from './todaySteps'
-
-export const openTab = (page: Page, name: 'Today' | 'Journal' | 'Manifest' | 'Stats') =>
-  page.getByRole('tab', { name, exact: true }).click()
+import { getNoteField } from './todaySteps'
+import { getButton } from './controls'
 
 export const getNoteRow = (page: Page, text: string) =>
   page.getByRole('article').filter({ hasText: text, visible: true })

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test'
 import { expect } from './test'
-import { getButton } from './todaySteps'
+import { getButton } from './controls'
 
 export const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Your message' })
-
-export const openStats = (page: Page) => page.getByRole('tab', { name: 'Stats' }).click()
-
-export const openToday = (page: Page) => page.getByRole('tab', { name: 'Today' }).click()
 
 /** Opens the active mentor's thread from Today. */
 export async function openChat(page: Page) {

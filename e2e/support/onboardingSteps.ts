@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect } from './test'
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
+import { getButton } from './controls'
 
 /** Goes from Welcome to Book Search. */
 export async function completeOnboarding(

@@ -2,12 +2,10 @@ import type { Page } from '@playwright/test'
 import type { SeedName } from '@dev/seeds/seedNames'
 import { type InitialControls, setInitialControls } from './devControls'
 import { expect } from './test'
+import { getButton, goBack } from './controls'
 
 /** Thursday morning in London, the zone of the test phone. */
 export const MORNING = '2027-01-14T07:40:00.000Z'
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 
 export const getNoteField = (page: Page) => page.getByRole('textbox', { name: 'Your note' })
 
@@ -47,8 +45,6 @@ export async function saveReflectNote(page: Page, text = 'the left end of the so
   await getButton(page, 'Save note').click()
   await expect(getButton(page, 'Edit note')).toBeVisible()
 }
-
-export const goBack = (page: Page) => getButton(page, 'Back').last().click()
 
 /** Completes a Do task, and returns to Today. */
 export async function completeDoTask(page: Page) {

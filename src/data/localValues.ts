@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { eq, like } from 'drizzle-orm'
 import type { NoteTarget } from '@domain/notes'
 import type { Connection } from './openDatabase'
 import { localValuesTable } from './schema'
@@ -16,6 +16,18 @@ export async function getLocalValue<Value>(
     .from(localValuesTable)
     .where(eq(localValuesTable.key, key))
   return row ? (row.value as Value) : null
+}
+
+/** Returns each value whose key starts with `keyPrefix`, with the rest of its key. */
+export async function listLocalValues<Value>(
+  connection: Connection,
+  keyPrefix: string,
+): Promise<[keySuffix: string, value: Value][]> {
+  const rows = await connection
+    .select()
+    .from(localValuesTable)
+    .where(like(localValuesTable.key, `${keyPrefix}%`))
+  return rows.map(({ key, value }) => [key.slice(keyPrefix.length), value as Value])
 }
 
 /** `value` is stored as JSON. */

@@ -1,3 +1,4 @@
 export * from './OfflineNotice'
+export * from './SupportLink'
 export * from './useErrorToast'
 export * from './useRejectionToast'

@@ -26,7 +26,7 @@ export function CollapsibleText({
 
   return (
     <Pressable
-      accessibilityRole="button"
+      role="button"
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
       style={styles.target}

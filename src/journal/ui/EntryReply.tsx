@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { SupportLink } from '@/feedback'
 import { MentorMedallion } from '@/mentors'
 import type { NoteReply } from '@/notes'
 import { useIsOnline } from '@/session'
-import { Button, CrisisCard, Sheet, Text, TextLink } from '@/ui'
+import { Text } from '@/ui'
 import { getMentor } from '@domain/mentors'
 import { CollapsibleText } from './CollapsibleText'
 
@@ -46,28 +47,6 @@ function PendingReply({ mentorId }: { mentorId: string }): ReactElement {
   )
 }
 
-function SupportLink(): ReactElement {
-  const { t } = useLingui()
-  const [isOpen, setIsOpen] = useState(false)
-  const closeSheet = (): void => setIsOpen(false)
-  return (
-    <>
-      <TextLink
-        leadingIcon="life-buoy"
-        label={t`Talk to a real person`}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={closeSheet}
-        actions={<Button variant="text" label={t`Close`} onPress={closeSheet} />}
-      >
-        <CrisisCard />
-      </Sheet>
-    </>
-  )
-}
-
 /** The compact form of `MentorReply`, for a list. */
 export function EntryReply({ reply }: { reply: NoteReply }): ReactNode {
   const { t } = useLingui()
@@ -75,7 +54,7 @@ export function EntryReply({ reply }: { reply: NoteReply }): ReactNode {
     case 'none':
       return null
     case 'crisis':
-      return <SupportLink />
+      return <SupportLink label={t`Talk to a real person`} />
     case 'pending':
       return <PendingReply mentorId={reply.mentorId} />
     case 'replied': {

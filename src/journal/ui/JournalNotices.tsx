@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { OfflineNotice } from '@/feedback'
+import { UnsavedNoteNotice } from '@/notes'
 import { useSyncStatus } from '@/session'
 import { Notice } from '@/ui'
 
@@ -12,6 +13,7 @@ export function JournalNotices(): ReactElement {
   return (
     <View style={styles.notices}>
       <OfflineNotice />
+      <UnsavedNoteNotice />
       {isDownloading && <Notice icon="download-cloud" message={t`More notes are on their way.`} />}
     </View>
   )

@@ -37,7 +37,7 @@ export function SearchResultRow({
 
   return (
     <Pressable
-      accessibilityRole="button"
+      role="button"
       aria-label={[excerpt.text, book?.title, caption].filter(Boolean).join(', ')}
       onPress={() => onPress(entry)}
       style={styles.row}

@@ -6,17 +6,19 @@ import { dispatch, type Session } from '@/session'
 
 /**
  * Returns the note with the `version` that its edit started from. A restored draft keeps its
- * original version, so that it cannot overwrite text written elsewhere in the meantime.
+ * original version, so that it cannot overwrite text written elsewhere in the meantime, and can
+ * still be saved after another device has deleted the note.
  */
 export function beginNoteEdit(session: Session, noteId: string): Promise<Note | null> {
   return session.database.write(async (connection) => {
     const note = await createRecordSet(connection).find('note', noteId)
-    if (!note) return null
-    const versionKey = `noteEditVersion:${noteId}`
+    const baseKey = `noteEditBase:${noteId}`
     const hasDraft = (await getLocalValue(connection, getNoteEditDraftKey(noteId))) !== null
-    if (!hasDraft) await setLocalValue(connection, versionKey, note.version)
-    const version = await getLocalValue<string>(connection, versionKey)
-    return { ...note, version: version ?? note.version }
+    const base = hasDraft ? await getLocalValue<Note>(connection, baseKey) : null
+    if (base) return { ...base, text: note?.text ?? '' }
+    // Stored without its text, of which no copy may outlive the note.
+    if (note) await setLocalValue(connection, baseKey, { ...note, text: '' })
+    return note
   })
 }
 

@@ -14,7 +14,7 @@ export function PracticeRow({ summary }: { summary: PracticeSummary }): ReactEle
   return (
     <View style={styles.row}>
       <Pressable
-        accessibilityRole="button"
+        role="button"
         onPress={() => navigation.navigate('Practice', { practiceId: id })}
         style={styles.text}
       >

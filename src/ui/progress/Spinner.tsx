@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { Path } from 'react-native-svg'
 import { StyleSheet } from 'react-native-unistyles'
+import { useIsOnScreen } from '../feedback/useIsOnScreen'
 import { DEFAULT_SEED, getFittingRadius, getRing } from '../illustrations/getRings'
 import { RingCanvas } from '../illustrations/RingCanvas'
 import { motion } from '../theme/motion'
@@ -35,10 +36,13 @@ export function Spinner({
 }: SpinnerProps): ReactElement {
   const stroke = getColor(useThemeColors(), color)
   const { path, perimeter } = getRing(DEFAULT_SEED, getFittingRadius(size, STROKE_WIDTH))
+  const isOnScreen = useIsOnScreen()
   const angle = useSharedValue(0)
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }))
 
   useEffect(() => {
+    if (!isOnScreen) return
+    angle.set(0)
     angle.set(
       withRepeat(
         withTiming(360, { duration: motion.durationMs.loadingCycle, easing: Easing.linear }),
@@ -46,7 +50,7 @@ export function Spinner({
       ),
     )
     return () => cancelAnimation(angle)
-  }, [angle])
+  }, [angle, isOnScreen])
 
   return (
     <View

@@ -1,29 +1,15 @@
 import { useLingui } from '@lingui/react/macro'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { Button, CrisisCard, Sheet, TextLink } from '@/ui'
+import { SupportLink } from '@/feedback'
 
 /** Keeps the helplines within reach while no message can be sent. */
 export function HelpLink(): ReactElement {
   const { t } = useLingui()
-  const [isOpen, setIsOpen] = useState(false)
-  const closeSheet = (): void => setIsOpen(false)
   return (
     <View style={styles.link}>
-      <TextLink
-        label={t`Need support now?`}
-        size="small"
-        leadingIcon="life-buoy"
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={closeSheet}
-        actions={<Button variant="text" label={t`Close`} onPress={closeSheet} />}
-      >
-        <CrisisCard />
-      </Sheet>
+      <SupportLink label={t`Need support now?`} size="small" />
     </View>
   )
 }

@@ -34,7 +34,7 @@ export function MentorTile({ mentor, isLocked, onPress }: MentorTileProps): Reac
 
   return (
     <Pressable
-      accessibilityRole="button"
+      role="button"
       aria-label={isLocked ? t`${displayName}, locked, ${condition}` : `${displayName}, ${status}`}
       onPress={onPress}
       style={styles.tile}
