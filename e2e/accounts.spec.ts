@@ -1,7 +1,7 @@
 import { expect, test } from './support'
 import { deleteAccount, linkIdentity, openSettings, startDevice } from './support/accountSteps'
-import { getSharedFiles, getUserId, readServerRecords, resumeApp } from './support/devControls'
 import { getButton } from './support/controls'
+import { getSharedFiles, getUserId, readServerRecords, resumeApp } from './support/devControls'
 
 test('when a guest switches to an account that is then deleted, offers an export both times', async ({
   errorLog,

@@ -1,7 +1,14 @@
 import { expect, test } from './support'
-import { buyYearlyPlan, linkIdentity, openPaywall, openSettings, signIn, startDevice } from './support/accountSteps'
-import { getUserId, loadSeed, readServerRecords } from './support/devControls'
+import {
+  buyYearlyPlan,
+  linkIdentity,
+  openPaywall,
+  openSettings,
+  signIn,
+  startDevice,
+} from './support/accountSteps'
 import { getButton } from './support/controls'
+import { getUserId, loadSeed, readServerRecords } from './support/devControls'
 
 test('acceptance check 7: when a free user opens a second chapter, shows the Paywall', async ({
   page,

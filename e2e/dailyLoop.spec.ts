@@ -1,4 +1,5 @@
 import { expect, test } from './support'
+import { getButton, goBack } from './support/controls'
 import {
   getUserId,
   readServerRecords,
@@ -8,8 +9,18 @@ import {
   setTime,
 } from './support/devControls'
 import { openFirstChapter } from './support/onboardingSteps'
-import { appendToNote, completeDoTask, getNoteField, getTaskCards, launchWithSeed, leaveSealResult, MORNING, openTask, saveReflectNote, sealDay } from './support/todaySteps'
-import { getButton, goBack } from './support/controls'
+import {
+  appendToNote,
+  completeDoTask,
+  getNoteField,
+  getTaskCards,
+  launchWithSeed,
+  leaveSealResult,
+  MORNING,
+  openTask,
+  saveReflectNote,
+  sealDay,
+} from './support/todaySteps'
 
 test('acceptance check 4: a Reflect note brings a reply and Mind points', async ({ page }) => {
   await launchWithSeed(page, 'day1')

@@ -1,4 +1,5 @@
 import { expect, test } from './support'
+import { getButton, goBack, openTab } from './support/controls'
 import {
   getSharedFiles,
   getUserId,
@@ -8,7 +9,6 @@ import {
 } from './support/devControls'
 import { getNoteRow, getSearchField, openNoteActions } from './support/journalSteps'
 import { getNoteField, launchWithSeed, saveReflectNote } from './support/todaySteps'
-import { getButton, goBack, openTab } from './support/controls'
 
 const EDITED_TEXT = 'The café gets 100% of my mornings.'
 

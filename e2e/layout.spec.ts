@@ -1,11 +1,11 @@
 import type { Locator, Page } from '@playwright/test'
 import { expect, test } from './support'
 import { openPaywall } from './support/accountSteps'
+import { getButton, goBack } from './support/controls'
 import { setConnected } from './support/devControls'
 import { emulateScreen, SMALL_SCREEN } from './support/phone'
 import { scaleText } from './support/scaleText'
 import { getNoteField, launchWithSeed, openTask, saveReflectNote } from './support/todaySteps'
-import { getButton, goBack } from './support/controls'
 
 /** A browser shows no keyboard, so this is what one of 300 points leaves of 360 x 640. */
 const SCREEN_ABOVE_KEYBOARD = {

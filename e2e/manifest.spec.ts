@@ -1,8 +1,14 @@
 import { expect, test } from './support'
-import { getUserId, readServerRecords } from './support/devControls'
-import { addPracticeNote, getCheckOffs, getKeepSwitch, getNoteRow, openFirstPractice } from './support/journalSteps'
-import { launchWithSeed, openTask } from './support/todaySteps'
 import { getButton, goBack, openTab } from './support/controls'
+import { getUserId, readServerRecords } from './support/devControls'
+import {
+  addPracticeNote,
+  getCheckOffs,
+  getKeepSwitch,
+  getNoteRow,
+  openFirstPractice,
+} from './support/journalSteps'
+import { launchWithSeed, openTask } from './support/todaySteps'
 
 test('acceptance check 11: a sixth practice is blocked with a prompt', async ({ page }) => {
   await launchWithSeed(page, 'fivePractices')

@@ -1,8 +1,8 @@
 import { expect, test } from './support'
+import { getButton, goBack, openTab } from './support/controls'
 import { getUserId, openLink, readServerRecords } from './support/devControls'
 import { autoDismissUnlocks, getMessageField, openChat, sendMessage } from './support/mentorSteps'
 import { completeDoTask, launchWithSeed, saveReflectNote } from './support/todaySteps'
-import { getButton, goBack, openTab } from './support/controls'
 
 test('acceptance check 5: with AI replies off, a note gets no reply and chat is hidden', async ({
   page,

@@ -1,9 +1,9 @@
 import { expect, test } from './support'
+import { getButton, openTab } from './support/controls'
 import { getUserId, readServerRecords, relaunch, setConnected } from './support/devControls'
 import { getCheckOffs, getNoteRow } from './support/journalSteps'
 import { autoDismissUnlocks } from './support/mentorSteps'
 import { completeDoTask, getNoteField, launchWithSeed } from './support/todaySteps'
-import { getButton, openTab } from './support/controls'
 
 test('when the app restarts with the server unreachable, every tab works and syncs later', async ({
   page,

@@ -1,8 +1,8 @@
 import { expect, test } from './support'
+import { getButton, openTab } from './support/controls'
 import { setTime } from './support/devControls'
 import { autoDismissUnlocks } from './support/mentorSteps'
 import { completeDoTask, launchWithSeed, leaveSealResult, sealDay } from './support/todaySteps'
-import { getButton, openTab } from './support/controls'
 
 test.beforeEach(({ page }) => autoDismissUnlocks(page))
 

@@ -1,8 +1,8 @@
+import type { Billing, KeyValueStorage, Offer } from '@/services'
 import type { Receipt } from '@domain/api'
 import type { Clock } from '@domain/calendar'
 import { AppError } from '@domain/errors'
 import type { BillingPlan } from '@domain/records'
-import type { Billing, KeyValueStorage, Offer } from '@/services'
 import { createMemoryKeyValueStorage } from './createMemoryKeyValueStorage'
 import type { FakePurchase, PurchaseLedger } from './createPurchaseLedger'
 

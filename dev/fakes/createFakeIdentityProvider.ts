@@ -1,5 +1,5 @@
-import { AppError } from '@domain/errors'
 import type { IdentityCredential, IdentityProvider } from '@/services'
+import { AppError } from '@domain/errors'
 
 export const SIGN_IN_MODES = ['normal', 'cancel', 'failure'] as const
 

@@ -1,6 +1,6 @@
+import type { KeyValueStorage } from '@/services'
 import type { Receipt } from '@domain/api'
 import type { BillingPlan } from '@domain/records'
-import type { KeyValueStorage } from '@/services'
 import { createMemoryKeyValueStorage } from './createMemoryKeyValueStorage'
 
 export interface FakePurchase {

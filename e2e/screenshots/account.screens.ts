@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
 import { deleteAccount, linkIdentity, openSettings, startDevice } from '../support/accountSteps'
-import { relaunch, resumeApp, setConnected, setSignInMode } from '../support/devControls'
 import { getButton } from '../support/controls'
+import { relaunch, resumeApp, setConnected, setSignInMode } from '../support/devControls'
 
 async function relaunchWithoutAuthSession(page: Page) {
   await page.evaluate(() => {

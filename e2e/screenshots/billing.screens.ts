@@ -1,7 +1,13 @@
 import { captureScreen, expect, test } from '../support'
-import { buyYearlyPlan, linkIdentity, openPaywall, openSettings, startDevice } from '../support/accountSteps'
-import { loadSeed, setBillingMode, setTime, simulateStoreEvent } from '../support/devControls'
+import {
+  buyYearlyPlan,
+  linkIdentity,
+  openPaywall,
+  openSettings,
+  startDevice,
+} from '../support/accountSteps'
 import { getButton } from '../support/controls'
+import { loadSeed, setBillingMode, setTime, simulateStoreEvent } from '../support/devControls'
 
 test('the Paywall and its results', async ({ page }) => {
   await startDevice(page, 'freeTier', { billingMode: 'failure' })

@@ -1,9 +1,15 @@
 import { captureScreen, expect, test } from '../support'
+import { getButton, goBack, openTab } from '../support/controls'
 import { relaunch, setConnected } from '../support/devControls'
 import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
 import { getNoteRow, getSearchField, openNoteActions } from '../support/journalSteps'
-import { getNoteField, launchWithSeed, saveReflectNote } from '../support/todaySteps'
-import { getButton, goBack, openTab } from '../support/controls'
+import {
+  appendToNote,
+  getNoteField,
+  launchWithSeed,
+  openTask,
+  saveReflectNote,
+} from '../support/todaySteps'
 
 const ALL_SIZES = { small: true, largeText: true }
 const FILLER = ' I keep circling the same thought, and each time it is a little smaller.'.repeat(12)
@@ -104,4 +110,14 @@ test('journal while the history downloads', async ({ page }) => {
   await openTab(page, 'Journal')
   await expect(page.getByText('More notes are on their way')).toBeVisible()
   await captureScreen(page, 'journal-loading')
+})
+
+test('journal with an unsaved note', async ({ page }) => {
+  await launchWithSeed(page, 'streak6')
+  await openTask(page, 'Reflect')
+  await appendToNote(page, 'the kettle.')
+  await goBack(page)
+  await openTab(page, 'Journal')
+  await expect(getButton(page, 'Open the draft')).toBeVisible()
+  await captureScreen(page, 'journal-unsaved-note')
 })

@@ -1,9 +1,15 @@
 import { captureScreen, expect, test } from '../support'
-import { setConnected } from '../support/devControls'
-import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
-import { addPracticeNote, getCheckOffs, getKeepSwitch, getNoteRow, openFirstPractice } from '../support/journalSteps'
-import { launchWithSeed, openTask } from '../support/todaySteps'
 import { getButton, goBack, openTab } from '../support/controls'
+import { resumeApp, setConnected } from '../support/devControls'
+import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
+import {
+  addPracticeNote,
+  getCheckOffs,
+  getKeepSwitch,
+  getNoteRow,
+  openFirstPractice,
+} from '../support/journalSteps'
+import { launchWithSeed, openTask } from '../support/todaySteps'
 
 const ALL_SIZES = { small: true, largeText: true }
 const LONG_TEXT = 'Frost on the railings. Went anyway, in the wrong shoes. '.repeat(30)
@@ -61,6 +67,7 @@ test('the first practice', async ({ page, errorLog }) => {
   await expect(page.getByRole('alert')).toBeVisible()
   await captureScreen(page, 'manifest-error')
   await openFirstPractice(page)
+  await resumeApp(page)
   await expect(getButton(page, 'Try again')).toBeVisible()
   await captureScreen(page, 'practice-error')
 })

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
+import { getButton, goBack, openTab } from '../support/controls'
 import { setConnected, setModelMode, setTime } from '../support/devControls'
 import { autoDismissUnlocks, getMessageField, openChat, sendMessage } from '../support/mentorSteps'
-import { completeDoTask, launchWithSeed, leaveSealResult, saveReflectNote, sealDay } from '../support/todaySteps'
-import { getButton, goBack, openTab } from '../support/controls'
+import {
+  completeDoTask,
+  launchWithSeed,
+  leaveSealResult,
+  saveReflectNote,
+  sealDay,
+} from '../support/todaySteps'
 
 const ALL_SIZES = { small: true, largeText: true }
 const MODEL_TIMEOUT = { timeout: 60_000 }

@@ -27,7 +27,9 @@ test('plan generation', async ({ page, errorLog }) => {
   await expect(page.getByText(/^Question 1 of/)).toBeVisible({ timeout: 60_000 })
   await setModelMode(page, 'failing')
   await answerQuestionnaire(page)
-  await expect(page.getByText('Your plan didn’t come through')).toBeVisible({ timeout: 60_000 })
+  await expect(page.getByRole('heading', { name: 'Your plan didn’t come through' })).toBeVisible({
+    timeout: 60_000,
+  })
   await captureScreen(page, 'plan-failed', ALL_SIZES)
 
   await setModelMode(page, 'slow')

@@ -1,8 +1,8 @@
 import { captureScreen, expect, test } from '../support'
+import { getButton, goBack, openTab } from '../support/controls'
 import { setConnected, setTime } from '../support/devControls'
 import { autoDismissUnlocks } from '../support/mentorSteps'
 import { completeDoTask, launchWithSeed, leaveSealResult, sealDay } from '../support/todaySteps'
-import { getButton, goBack, openTab } from '../support/controls'
 
 const ALL_SIZES = { small: true, largeText: true }
 const LONG_NOTE = 'I walked the long way home and left my phone in my bag. '.repeat(30)

@@ -1,8 +1,19 @@
 import { captureScreen, expect, test } from '../support'
+import { getButton, goBack } from '../support/controls'
 import { setConnected, setInitialControls, setModelMode, setTime } from '../support/devControls'
 import { completeOnboarding } from '../support/onboardingSteps'
-import { appendToNote, completeDoTask, getNoteField, getTaskCards, launchWithSeed, leaveSealResult, MORNING, openTask, saveReflectNote, sealDay } from '../support/todaySteps'
-import { getButton, goBack } from '../support/controls'
+import {
+  appendToNote,
+  completeDoTask,
+  getNoteField,
+  getTaskCards,
+  launchWithSeed,
+  leaveSealResult,
+  MORNING,
+  openTask,
+  saveReflectNote,
+  sealDay,
+} from '../support/todaySteps'
 
 const ALL_SIZES = { small: true, largeText: true }
 
@@ -125,4 +136,21 @@ test('no book', async ({ page }) => {
   await completeOnboarding(page, { aiConsent: false })
   await goBack(page)
   await captureScreen(page, 'today-no-book')
+})
+
+test('the seal’s press', async ({ page }) => {
+  await launchWithSeed(page, 'streak6')
+  await completeDoTask(page)
+  await getButton(page, 'Seal Day').click()
+  // Drops the one timer of this length, which ends the press.
+  await page.evaluate(() => {
+    const { setTimeout } = window
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs: number) =>
+        delayMs === 1320 ? 0 : setTimeout(callback, delayMs),
+    })
+  })
+  await getButton(page, 'Seal Day').last().click()
+  await expect(page.getByText('Sealing Thursday')).toBeVisible()
+  await captureScreen(page, 'seal-press')
 })

@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test'
 import { addDays } from '@domain/calendar'
 import { captureScreen, expect, test } from '../support'
+import { getButton, goBack, openTab } from '../support/controls'
 import { setConnected, setInitialControls, setTime } from '../support/devControls'
 import { autoDismissUnlocks } from '../support/mentorSteps'
 import { openFirstChapter, startBook } from '../support/onboardingSteps'
-import { completeDoTask, getTaskCards, leaveSealResult, MORNING, saveReflectNote, sealDay } from '../support/todaySteps'
-import { getButton, goBack, openTab } from '../support/controls'
+import {
+  completeDoTask,
+  getTaskCards,
+  leaveSealResult,
+  MORNING,
+  saveReflectNote,
+  sealDay,
+} from '../support/todaySteps'
 
 const setDay = (page: Page, dayNumber: number) =>
   setTime(page, `${addDays(MORNING.slice(0, 10), dayNumber - 1)}T08:00:00Z`)
@@ -64,7 +71,7 @@ test('twenty days: a missed day, a finished book, a week offline and the free ti
   await setConnected(page, true)
 
   for (const dayNumber of [17, 18, 19, 20]) await completeDay(page, dayNumber)
-  await expect(page.getByText('19-day streak')).toBeVisible()
+  await expect(page.getByText('19-day streak').first()).toBeVisible()
   await captureScreen(page, 'day-20-sealed')
   await openTab(page, 'Journal')
   await captureScreen(page, 'day-20-journal')

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
 import type { SeedName } from '@dev/seeds/seedNames'
+import { getButton } from './controls'
 import { type InitialControls, setInitialControls, waitForDevApi } from './devControls'
 import { expect } from './test'
-import { getButton } from './controls'
 
 const START_TIME = '2027-03-01T09:00:00.000Z'
 

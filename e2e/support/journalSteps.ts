@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
-import { getNoteField } from './todaySteps'
 import { getButton } from './controls'
+import { getNoteField } from './todaySteps'
 
 export const getNoteRow = (page: Page, text: string) =>
   page.getByRole('article').filter({ hasText: text, visible: true })

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
-import { expect } from './test'
 import { getButton } from './controls'
+import { expect } from './test'
 
 export const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Your message' })
 

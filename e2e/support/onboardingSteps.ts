@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
-import { expect } from './test'
 import { getButton } from './controls'
+import { expect } from './test'
 
 /** Goes from Welcome to Book Search. */
 export async function completeOnboarding(

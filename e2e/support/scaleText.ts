@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 /**
  * Emulates the system font scale on the text now in the page, and returns a function that undoes
- * it. Icons and SVG text keep their size, as on a phone. The browser drops `maxFontSizeMultiplier`,
+ * it. Icons and illustrations keep their size, as on a phone. The browser drops `maxFontSizeMultiplier`,
  * so the limits of the tab bar, day markers and display sizes are repeated here.
  */
 export async function scaleText(page: Page, scale: number): Promise<() => Promise<void>> {
@@ -12,6 +12,7 @@ export async function scaleText(page: Page, scale: number): Promise<() => Promis
     const elements = [...document.body.querySelectorAll('*')].filter(
       (element) =>
         element instanceof HTMLElement &&
+        !element.closest('[aria-hidden=true]') &&
         (element.matches('input, textarea') ||
           [...element.childNodes].some(
             (node) => node instanceof Text && textPattern.test(node.data),
@@ -20,7 +21,9 @@ export async function scaleText(page: Page, scale: number): Promise<() => Promis
     // Every size is read before any is changed, as nested text inherits from its parent.
     const keyframes = elements.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element)
-      const isInMarker = element.closest('[role=tab][aria-label]:not([aria-label*=","]), [role=img]')
+      const isInMarker = element.closest(
+        '[role=tab][aria-label]:not([aria-label*=","]), [role=img]',
+      )
       const maxScale = isInMarker ? 1.3 : parseFloat(fontSize) >= 32 ? 1.5 : Infinity
       const factor = Math.min(fontScale, maxScale)
       return {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import type { SeedName } from '@dev/seeds/seedNames'
+import { getButton, goBack } from './controls'
 import { type InitialControls, setInitialControls } from './devControls'
 import { expect } from './test'
-import { getButton, goBack } from './controls'
 
 /** Thursday morning in London, the zone of the test phone. */
 export const MORNING = '2027-01-14T07:40:00.000Z'

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react'
 import { useColorScheme } from 'react-native'
-import { isEvening } from '@domain/calendar'
 import { useServices } from '@/services'
 import type { ThemeName } from '@/ui'
+import { isEvening } from '@domain/calendar'
 import { useThemePreference } from './themePreference'
 
 /** The evening theme replaces the light one from 18:00 to 04:59. */

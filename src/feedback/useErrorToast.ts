@@ -1,7 +1,7 @@
-import { AppError } from '@domain/errors'
 import { getErrorMessage } from '@/intl'
 import { useServices } from '@/services'
 import { playHaptic, showToast } from '@/ui'
+import { AppError } from '@domain/errors'
 
 /** Returns an `onError` for a mutation whose screen has no place for an inline message. */
 export function useErrorToast(): (error: unknown) => void {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
-import { AppError } from '@domain/errors'
 import { getErrorMessage } from '@/intl'
 import { useSyncStatus } from '@/session'
 import { showToast } from '@/ui'
+import { AppError } from '@domain/errors'
 
 /** Tells the user when the server refuses a change that the device had accepted. */
 export function useRejectionToast(): void {

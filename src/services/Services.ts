@@ -1,10 +1,10 @@
+import type { ComponentType } from 'react'
 import type { Clock } from '@domain/calendar'
 import type { Authentication, IdentityProvider } from './Authentication'
 import type { Backend } from './Backend'
 import type { Billing } from './Billing'
 import type { Reminders } from './Reminders'
 import type { SqlStorage } from './SqlDriver'
-import type { ComponentType } from 'react'
 
 export type Unsubscribe = () => void
 

@@ -13,10 +13,6 @@ const SECOND_PERSON_FORMS: [pattern: RegExp, replacement: string][] = [
 
 const CLAUSE_BOUNDARY = /[,;:(–—]|\s(?:but|because|so that|and then|and I)\s/i
 
-/** Any other capitalised first word may be a name, and keeps its capital. */
-const COMMON_FIRST_WORD =
-  /^(The|A|An|It|This|That|There|When|After|Before|Today|Tonight|What|Every|On|In|At|If|Most)\b/
-
 /** A diary entry often drops its subject, as in "Moved the charger". */
 const LEADING_PAST_VERB =
   /^([A-Z][a-z]{2,}ed|Read|Put|Left|Made|Went|Took|Felt|Kept|Wrote|Sat|Got) /
@@ -43,7 +39,7 @@ export function toSecondPerson(text: string): string {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.replace(/'/g, '’').replace(/[\s.!?…]+$/, ''),
   )
-  return converted.replace(COMMON_FIRST_WORD, lowercaseFirst)
+  return lowercaseFirst(converted)
 }
 
 /** Returns the opening statement in the second person, or null when there is no short one. */

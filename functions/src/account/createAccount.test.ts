@@ -22,7 +22,10 @@ test('when the call is repeated on an unused account, takes its consent and keep
 
   await server.call(userId, 'createAccount', { ...REQUEST, aiConsent: false })
 
-  expect(await getUser(server.readRecords(userId))).toMatchObject({ aiConsent: false, fullAccessUntil })
+  expect(await getUser(server.readRecords(userId))).toMatchObject({
+    aiConsent: false,
+    fullAccessUntil,
+  })
 })
 
 test('when the call is repeated on a used account, changes nothing', async () => {

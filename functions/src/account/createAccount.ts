@@ -1,10 +1,10 @@
-import { ADULT_AGE } from '@domain/safety'
 import { addHours } from 'date-fns/addHours'
 import { FULL_ACCESS_DAYS } from '@domain/access'
 import { type CallableRequest, createAccountSchema } from '@domain/api'
 import { AppError } from '@domain/errors'
 import { selectFirstMentor } from '@domain/mentors'
 import { type StoredRecord, type User, ZERO_POINTS } from '@domain/records'
+import { ADULT_AGE } from '@domain/safety'
 import type { Handler } from '../callables/Handler'
 import { type AccountDocument, getAccountPath, readRecords, writeRevision } from '../store'
 

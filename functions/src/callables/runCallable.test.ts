@@ -107,12 +107,15 @@ describe.each(CALLABLE_NAMES)('%s', (name) => {
   })
 })
 
-test.each(['generatePlan', 'mentorReply', 'morningLine', 'reportMentorMessage', 'sealDay'] as const)(
-  'when %s names another user’s record, refuses with not-found',
-  async (name) => {
-    await expectRefusal(accounts.otherUserId, name, accounts.requests[name], 'not-found')
-  },
-)
+test.each([
+  'generatePlan',
+  'mentorReply',
+  'morningLine',
+  'reportMentorMessage',
+  'sealDay',
+] as const)('when %s names another user’s record, refuses with not-found', async (name) => {
+  await expectRefusal(accounts.otherUserId, name, accounts.requests[name], 'not-found')
+})
 
 test.each([
   ['generatePlan', 'questionnaireId'],

@@ -44,7 +44,12 @@ export function BookRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>
   return (
-    <Pressable role="button" aria-label={`${title}, ${detail}`} onPress={() => onPress()} style={styles.row}>
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${detail}`}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
       {trailing}
     </Pressable>

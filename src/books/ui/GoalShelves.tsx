@@ -52,7 +52,8 @@ export function GoalShelves({ onOpenBook }: { onOpenBook: (book: Book) => void }
               showsHorizontalScrollIndicator={false}
               contentContainerStyle={SHELF_STYLE}
               renderItem={({ item: book }) => (
-                <Pressable role="button"
+                <Pressable
+                  role="button"
                   aria-label={`${book.title}, ${book.author}`}
                   pressedOpacity={0.8}
                   onPress={() => onOpenBook(book)}

@@ -1,6 +1,6 @@
-import { ADULT_AGE } from '@domain/safety'
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 import type { MentorMessage } from '@domain/records'
+import { ADULT_AGE } from '@domain/safety'
 
 /** A pause of this length counts as a break, and starts a new conversation. */
 const MIN_BREAK_MS = 30 * millisecondsInMinute

@@ -1,6 +1,6 @@
-import type { Note } from '@domain/records'
 import { getNoteEditDraftKey } from '@/data'
 import { dispatch, type Session } from '@/session'
+import type { Note } from '@domain/records'
 
 export function deleteNote(session: Session, note: Note): Promise<void> {
   const payload = { noteId: note.id, baseVersion: note.version }

@@ -1,8 +1,8 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getNoteTarget } from '@domain/notes'
-import type { Note } from '@domain/records'
 import { createRecordSet, getLocalValue, getNoteEditDraftKey, setLocalValue } from '@/data'
 import { dispatch, type Session } from '@/session'
+import { getNoteTarget } from '@domain/notes'
+import type { Note } from '@domain/records'
 
 /**
  * Returns the note with the `version` that its edit started from. A restored draft keeps its

@@ -1,8 +1,8 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import type { NoteTarget } from '@domain/notes'
-import { getDateOfDayId, type RecordSet } from '@domain/records'
 import { formatLongDate } from '@/intl'
 import { readLocal, type Session } from '@/session'
+import type { NoteTarget } from '@domain/notes'
+import { getDateOfDayId, type RecordSet } from '@domain/records'
 
 /** Returns the task's or practice's title, or the day's date. */
 async function getNoteSubject(records: RecordSet, { type, id }: NoteTarget): Promise<string> {

@@ -8,11 +8,11 @@ import {
   use,
   useRef,
 } from 'react'
-import { AppError } from '@domain/errors'
-import { extendsStem, isWithinLimit, NOTE_LIMIT } from '@domain/text'
 import { getErrorMessage } from '@/intl'
 import { useServices } from '@/services'
 import { Button, NoteField, Notice, playHaptic } from '@/ui'
+import { AppError } from '@domain/errors'
+import { extendsStem, isWithinLimit, NOTE_LIMIT } from '@domain/text'
 import { type Draft, useDraft } from '../operations/useDraft'
 
 type NoteDraft = Draft<string> & { stem: string | null }

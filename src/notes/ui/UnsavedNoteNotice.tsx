@@ -17,7 +17,10 @@ export function UnsavedNoteNotice(): ReactNode {
     <Notice
       icon="edit-2"
       message={t`You started a note and didn’t save it. Your words are still here.`}
-      action={{ label: t`Open the draft`, onPress: () => navigation.navigate('NoteEditor', params) }}
+      action={{
+        label: t`Open the draft`,
+        onPress: () => navigation.navigate('NoteEditor', params),
+      }}
     />
   )
 }

@@ -1,9 +1,9 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type LocalReader, readLocal, type Session } from '@/session'
 import { addDays, getEffectiveDate, getUtcOffsetMinutes } from '@domain/calendar'
 import { getStreakStatus, type StreakStatus } from '@domain/progress'
 import { getDay, getStreak, getUser, type Streak } from '@domain/records'
 import { canSealDay } from '@domain/today'
-import { type LocalReader, readLocal, type Session } from '@/session'
 
 export interface StreakSummary extends StreakStatus {
   /** The effective date. */

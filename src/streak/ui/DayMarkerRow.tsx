@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getDateStatus } from '@domain/progress'
 import { formatLongDate, formatNarrowWeekday } from '@/intl'
 import { DayMarker, type DayMarkerState, Text } from '@/ui'
+import { getDateStatus } from '@domain/progress'
 import type { StreakSummary } from '../operations/getStreakSummary'
 
 interface DayMarkerRowProps {

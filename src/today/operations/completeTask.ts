@@ -1,6 +1,6 @@
-import type { Action } from '@domain/commands'
 import { getNewNoteDraftKey } from '@/data'
 import { dispatch, type Session } from '@/session'
+import type { Action } from '@domain/commands'
 
 /** Completes a Do task. An empty `noteText` saves no note. */
 export function completeTask(session: Session, taskId: string, noteText: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { type LocalReader, readLocal, type Session } from '@/session'
+import { getStreakSummary, type StreakSummary } from '@/streak'
 import { addDays, isEvening } from '@domain/calendar'
 import { type Day, getDay } from '@domain/records'
 import { getNextChapters, type PlanChapter } from '@domain/today'
-import { type LocalReader, readLocal, type Session } from '@/session'
-import { getStreakSummary, type StreakSummary } from '@/streak'
 import { getSealResponse, type SealResponse } from './getSealResponse'
 
 export interface SealSummary {

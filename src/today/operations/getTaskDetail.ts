@@ -1,12 +1,12 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { getLocalDate } from '@domain/calendar'
-import { type Checklist, getChecklist, getTaskState } from '@domain/plans'
-import type { Note, StatPoints, Task } from '@domain/records'
-import { getAgenda } from '@domain/today'
 import { getLocalValue, getNewNoteDraftKey } from '@/data'
 import { formatRelativeDay, formatTime } from '@/intl'
 import { getNoteReply, type NoteReply } from '@/notes'
 import { type LocalReader, readLocal, type Session } from '@/session'
+import { getLocalDate } from '@domain/calendar'
+import { type Checklist, getChecklist, getTaskState } from '@domain/plans'
+import type { Note, StatPoints, Task } from '@domain/records'
+import { getAgenda } from '@domain/today'
 import { getEarnedPoints } from './getEarnedPoints'
 
 export interface TaskNote {

@@ -1,6 +1,6 @@
 import { keepPreviousData, queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import type { Task } from '@domain/records'
 import { readLocal, type Session } from '@/session'
+import type { Task } from '@domain/records'
 
 export function tasksQuery(session: Session, taskIds: string[]): UseQueryOptions<Task[]> {
   return queryOptions<Task[]>({

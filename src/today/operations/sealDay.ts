@@ -1,7 +1,7 @@
-import type { Action, Payload } from '@domain/commands'
-import { getDayId } from '@domain/records'
 import { getNewNoteDraftKey } from '@/data'
 import { dispatch, type Session } from '@/session'
+import type { Action, Payload } from '@domain/commands'
+import { getDayId } from '@domain/records'
 
 export const getSealDraftKey = (date: string): string =>
   getNewNoteDraftKey({ type: 'day', id: getDayId(date) })

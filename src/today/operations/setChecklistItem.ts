@@ -1,5 +1,5 @@
-import type { Payload } from '@domain/commands'
 import { dispatch, type Session } from '@/session'
+import type { Payload } from '@domain/commands'
 
 export function setChecklistItem(
   session: Session,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { type StatPoints, STATS } from '@domain/records'
 import { PointsLabel } from '@/ui'
+import { type StatPoints, STATS } from '@domain/records'
 
 interface EarnedPointsProps {
   points: StatPoints

@@ -2,11 +2,11 @@ import { useLingui } from '@lingui/react/macro'
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getMentor } from '@domain/mentors'
-import type { MentorLine } from '@domain/today'
 import { MentorByline, MentorPending } from '@/mentors'
 import { useIsOnline } from '@/session'
 import { Reveal, Text } from '@/ui'
+import { getMentor } from '@domain/mentors'
+import type { MentorLine } from '@domain/today'
 
 /** How long to wait for the server's question before showing the fallback. */
 const PENDING_TIMEOUT_MS = 8000

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { type StatPoints, type Task, ZERO_POINTS } from '@domain/records'
 import { SelectionMark, TaskKindBadge, Text } from '@/ui'
+import { type StatPoints, type Task, ZERO_POINTS } from '@domain/records'
 import { EarnedPoints } from './EarnedPoints'
 
 interface TaskBadgeRowProps {

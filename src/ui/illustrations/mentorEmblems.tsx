@@ -1,4 +1,3 @@
-/* eslint-disable lingui/no-unlocalized-strings -- The strings are SVG path data. */
 import type { ReactElement } from 'react'
 import { Circle, G, Path } from 'react-native-svg'
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import type { ReactElement, ReactNode } from 'react'
-import { ErrorBoundary as ReactErrorBoundary, type FallbackProps } from 'react-error-boundary'
+import { ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary'
 import { Button } from '../controls/Button'
 import { EmptyState } from './EmptyState'
 import { Screen } from './Screen'
@@ -9,14 +9,23 @@ interface ErrorBoundaryProps {
   onError: (error: unknown) => void
   /** Runs before the retry renders `children` again. */
   onReset?: () => void
+  /** Adds a back button to the retry screen. */
+  onBack?: () => void
   children: ReactNode
 }
 
 /** Replaces `children` with a retry screen when rendering throws. */
-export function ErrorBoundary({ onError, onReset, children }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({
+  onError,
+  onReset,
+  onBack,
+  children,
+}: ErrorBoundaryProps): ReactElement {
   return (
     <ReactErrorBoundary
-      FallbackComponent={RetryScreen}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <RetryScreen onRetry={resetErrorBoundary} onBack={onBack} />
+      )}
       onError={(error) => onError(error)}
       onReset={onReset}
     >
@@ -25,10 +34,19 @@ export function ErrorBoundary({ onError, onReset, children }: ErrorBoundaryProps
   )
 }
 
-function RetryScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+function RetryScreen({
+  onRetry,
+  onBack,
+}: {
+  onRetry: () => void
+  onBack?: () => void
+}): ReactElement {
   const { t } = useLingui()
   return (
-    <Screen footer={<Button icon="refresh-cw" label={t`Try again`} onPress={resetErrorBoundary} />}>
+    <Screen
+      navigationBar={onBack && { onBack }}
+      footer={<Button icon="refresh-cw" label={t`Try again`} onPress={onRetry} />}
+    >
       <EmptyState
         icon="book-open"
         title={t`This page didn’t open`}

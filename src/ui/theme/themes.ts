@@ -1,4 +1,3 @@
-/* eslint-disable lingui/no-unlocalized-strings -- The strings are `boxShadow` values. */
 import type { Stat } from '@domain/records'
 import { colorTokens, type ColorTokens } from './colorTokens'
 import { componentSize, cornerRadius, space, strokeWidth } from './layoutTokens'

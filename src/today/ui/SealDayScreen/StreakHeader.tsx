@@ -1,15 +1,17 @@
 import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
 import { type ReactElement, useEffect } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { findMilestone, findNextMilestone } from '@domain/progress'
 import { type StreakSummary, useMilestoneNames } from '@/streak'
 import { Contour, DotMeter, playHaptic, Reveal, Seal, Text, useAnnouncement } from '@/ui'
+import { findMilestone, findNextMilestone } from '@domain/progress'
 
 export function StreakHeader({ streak }: { streak: StreakSummary }): ReactElement {
   const { t } = useLingui()
   const milestoneNames = useMilestoneNames()
+  const { width, height } = useWindowDimensions()
+  const contourSize = Math.min(296, Math.round(height * 0.35))
   const streakLength = streak.current
   const isAtRisk = streak.rescuableDate !== null
   const milestone = isAtRisk ? null : findMilestone(streakLength)
@@ -26,8 +28,8 @@ export function StreakHeader({ streak }: { streak: StreakSummary }): ReactElemen
 
   return (
     <View style={styles.header}>
-      <Contour size={296} ringCount={5} innerRatio={0.72} isOnInverse>
-        <Seal size={196} ringCount={streakLength} />
+      <Contour size={contourSize} ringCount={5} innerRatio={0.72} isOnInverse>
+        <Seal size={contourSize * 0.66} ringCount={streakLength} />
       </Contour>
       <Text variant="labelMd" color="onInverseAccent" align="center">
         {milestone ? t`Day sealed · ${streakLength}-day streak` : streakLabel}
@@ -42,6 +44,7 @@ export function StreakHeader({ streak }: { streak: StreakSummary }): ReactElemen
           <DotMeter
             filledCount={streakLength}
             totalCount={nextMilestone.dayCount}
+            dotSize={Math.min(16, width / 26)}
             isOnInverse
             isStaggered
           />

@@ -10,7 +10,12 @@ export function AddNoteRow({
   onPress: () => void
 }): ReactElement {
   return (
-    <Pressable aria-label={label} onPress={() => onPress()} style={styles.row}>
+    <Pressable
+      accessibilityRole="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       <Icon name="edit-2" size={18} color="secondary" />
       <Text color="secondary" style={styles.label}>
         {label}

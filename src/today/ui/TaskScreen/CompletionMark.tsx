@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { StatPoints } from '@domain/records'
 import { Contour, motion, ProgressRing, Reveal, RingBlob, Text } from '@/ui'
+import type { StatPoints } from '@domain/records'
 import { EarnedPoints } from '../EarnedPoints'
 
 interface CompletionMarkProps {
@@ -14,10 +14,10 @@ interface CompletionMarkProps {
 export function CompletionMark({ heading, title, points }: CompletionMarkProps): ReactElement {
   return (
     <View style={styles.mark}>
-      <Contour size={172} ringCount={4} innerRatio={0.62}>
-        <ProgressRing size={92} progress={1} initialProgress={0} strokeWidth={1.5}>
+      <Contour size={140} ringCount={4} innerRatio={0.62}>
+        <ProgressRing size={78} progress={1} initialProgress={0} strokeWidth={1.5}>
           <Reveal effect="spring">
-            <RingBlob size={74} icon="check" iconSize={38} />
+            <RingBlob size={62} icon="check" iconSize={32} />
           </Reveal>
         </ProgressRing>
       </Contour>

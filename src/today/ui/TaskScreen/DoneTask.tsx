@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getMentor } from '@domain/mentors'
-import type { MentorMessage } from '@domain/records'
 import { KeepPracticeToggle } from '@/practices'
 import type { StackNavigation } from '@/routes'
 import { Button, Text } from '@/ui'
+import { getMentor } from '@domain/mentors'
+import type { MentorMessage } from '@domain/records'
 import type { TaskDetail } from '../../operations/getTaskDetail'
 import { TaskBadgeRow } from '../TaskBadgeRow'
 import { AddNoteRow } from './AddNoteRow'
@@ -53,7 +53,8 @@ export function DoneTask({ detail }: { detail: TaskDetail }): ReactElement {
   const { t } = useLingui()
   const navigation = useNavigation()
   const { task, earnedPoints, taskNote, hasUnsavedNote } = detail
-  const isDoTask = task.kind === 'do'
+  // The support message stands alone, without a celebration.
+  const isCelebrated = task.kind === 'do' && !taskNote?.note.isCrisis
 
   return (
     <TaskFrame
@@ -65,7 +66,7 @@ export function DoneTask({ detail }: { detail: TaskDetail }): ReactElement {
         </>
       }
     >
-      {isDoTask && !taskNote?.note.isCrisis ? (
+      {isCelebrated ? (
         <CompletionMark heading={t`That’s done`} title={task.title} points={earnedPoints} />
       ) : (
         <View style={styles.heading}>
@@ -75,6 +76,7 @@ export function DoneTask({ detail }: { detail: TaskDetail }): ReactElement {
           </Text>
         </View>
       )}
+      {isCelebrated && <KeepPracticeToggle task={task} />}
       {taskNote && <SavedNote {...taskNote} />}
       {(hasUnsavedNote || !taskNote) && (
         <AddNoteRow
@@ -84,16 +86,10 @@ export function DoneTask({ detail }: { detail: TaskDetail }): ReactElement {
           }
         />
       )}
-      {isDoTask && (
-        <View style={styles.bottom}>
-          <KeepPracticeToggle task={task} />
-        </View>
-      )}
     </TaskFrame>
   )
 }
 
 const styles = StyleSheet.create((theme) => ({
   heading: { gap: theme.space.sm },
-  bottom: { marginTop: 'auto' },
 }))

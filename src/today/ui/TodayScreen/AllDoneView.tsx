@@ -13,7 +13,11 @@ function CompletionRow({ task, points }: Today['completions'][number]): ReactEle
   const { t } = useLingui()
   const navigation = useNavigation()
   return (
-    <Pressable onPress={() => navigation.navigate('Task', { taskId: task.id })} style={styles.row}>
+    <Pressable
+      accessibilityRole="button"
+      onPress={() => navigation.navigate('Task', { taskId: task.id })}
+      style={styles.row}
+    >
       <SelectionMark kind="check" isSelected size={26} />
       <View style={styles.rowText}>
         <Text variant="titleSm">{task.title}</Text>
@@ -36,7 +40,7 @@ export function AllDoneView({ today }: { today: Today }): ReactElement {
   return (
     <>
       <EmptyState
-        illustration={<DayRing size={216} day={today.streak.current + 1} />}
+        illustration={<DayRing size={184} day={today.streak.current + 1} />}
         title={t`Today’s ring is nearly closed`}
         message={summary}
       />

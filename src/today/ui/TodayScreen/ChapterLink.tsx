@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
-import type { AgendaSection } from '@domain/today'
 import { Icon, Pressable, ProgressRing, Text } from '@/ui'
+import type { AgendaSection } from '@domain/today'
 
 export function ChapterLink({ section }: { section: AgendaSection }): ReactElement {
   const { t } = useLingui()
@@ -15,6 +15,7 @@ export function ChapterLink({ section }: { section: AgendaSection }): ReactEleme
 
   return (
     <Pressable
+      accessibilityRole="button"
       aria-label={t`Plan of ${bookTitle}: chapter ${order}, ${title}`}
       onPress={() => navigation.navigate('Plan', { planId: plan.id })}
       style={styles.row}

@@ -1,5 +1,4 @@
-import { plural } from '@lingui/core/macro'
-import { useLingui } from '@lingui/react/macro'
+import { Plural, useLingui } from '@lingui/react/macro'
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
@@ -41,13 +40,14 @@ export function EarlierTasks({ taskIds }: { taskIds: string[] }): ReactNode {
   return (
     <View>
       <Pressable
+        accessibilityRole="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
       >
         <Text variant="labelMd">{t`Earlier`}</Text>
         <Text variant="bodySm" color="secondary" style={styles.count}>
-          {t`${plural(taskCount, { one: '# unfinished task', other: '# unfinished tasks' })}`}
+          <Plural value={taskCount} one="# unfinished task" other="# unfinished tasks" />
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="secondary" />
       </Pressable>

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Plan } from '@domain/records'
 import { usePlanPolling } from '@/plans'
 import { BookCover, Button, Contour, EmptyState, Seal } from '@/ui'
+import type { Plan } from '@domain/records'
 
 /** `plan` is the latest book, which is finished, stopped or not yet generated. */
 export function NoBookView({ plan }: { plan: Plan | null }): ReactElement {

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { addDays, RELEASE_TIME } from '@domain/calendar'
 import { formatTimeOfDay, formatWeekday } from '@/intl'
 import { Card, Contour, CrisisCard, EmptyState, Seal, TextLink } from '@/ui'
+import { addDays, RELEASE_TIME } from '@domain/calendar'
 import type { Today } from '../../operations/getToday'
 import { SealQuestion } from '../SealQuestion'
 
@@ -22,8 +22,8 @@ export function SealedView({ today }: { today: Today }): ReactElement {
     <>
       <EmptyState
         illustration={
-          <Contour size={228} ringCount={5} innerRatio={0.74}>
-            <Seal size={168} ringCount={streak.current} />
+          <Contour size={184} ringCount={5} innerRatio={0.74}>
+            <Seal size={136} ringCount={streak.current} />
           </Contour>
         }
         title={hasActiveBook ? t`Next tasks tomorrow` : t`A new book tomorrow?`}

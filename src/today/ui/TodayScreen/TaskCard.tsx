@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
-import type { Task } from '@domain/records'
 import { Card, Icon, Text } from '@/ui'
+import type { Task } from '@domain/records'
 import { TaskBadgeRow } from '../TaskBadgeRow'
 
 export function TaskCard({ task }: { task: Task }): ReactElement {

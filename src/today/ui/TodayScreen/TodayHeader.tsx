@@ -1,19 +1,23 @@
 import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { getWeekDates } from '@domain/calendar'
-import { getMentor } from '@domain/mentors'
 import { formatLongDate, getFirstWeekday } from '@/intl'
 import { MentorMedallion } from '@/mentors'
 import { useUser } from '@/session'
 import { DayMarkerRow } from '@/streak'
 import { IconButton, Pressable, Text } from '@/ui'
+import { getWeekDates } from '@domain/calendar'
+import { getMentor } from '@domain/mentors'
 import type { Today } from '../../operations/getToday'
+
+/** Below this width the larger greeting would wrap. */
+const NARROW_WIDTH = 360
 
 export function TodayHeader({ today }: { today: Today }): ReactElement {
   const { t } = useLingui()
+  const { width } = useWindowDimensions()
   const navigation = useNavigation()
   const { aiRepliesEnabled, activeMentorId } = useUser()
   const { day, openTasks, completedTasks } = today.agenda
@@ -41,7 +45,7 @@ export function TodayHeader({ today }: { today: Today }): ReactElement {
               </>
             )}
           </Text>
-          <Text variant="displayMd" isHeading>
+          <Text variant={width < NARROW_WIDTH ? 'titleLg' : 'displayMd'} isHeading>
             {day.sealed ? t`Rest now` : greetings[today.partOfDay]}
           </Text>
         </View>
@@ -52,6 +56,7 @@ export function TodayHeader({ today }: { today: Today }): ReactElement {
         />
         {aiRepliesEnabled && (
           <Pressable
+            accessibilityRole="button"
             aria-label={t`Chat with ${displayName}`}
             onPress={() => navigation.navigate('Chat')}
             style={styles.mentorButton}

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import { StyleSheet } from 'react-native-unistyles'
 import { FullAccessNotice } from '@/billing'
 import { OfflineNotice } from '@/feedback'
@@ -106,11 +107,21 @@ function getLayout(today: Today): TodayLayout {
 
 export function TodayScreen(): ReactElement {
   const { data: today } = useQuery(todayQuery(useSession()))
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const date = today?.agenda.day.date
+  const isSealed = today?.agenda.day.sealed
+  const hasOpenTasks = Boolean(today?.agenda.openTasks.length)
+
+  // Each of these changes replaces the page's content.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [date, isSealed, hasOpenTasks])
+
   if (!today) return <Screen isTab />
 
   const { body, footer } = getLayout(today)
   return (
-    <Screen isTab contentStyle={styles.content} footer={footer}>
+    <Screen isTab scrollRef={scrollRef} contentStyle={styles.content} footer={footer}>
       <TodayHeader today={today} />
       <OfflineNotice />
       <HistoryNotice />
