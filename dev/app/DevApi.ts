@@ -11,7 +11,6 @@ export interface DevApi {
   getTime(): string
   getUserId(): Promise<string | null>
   openLink(url: string): void
-  getOpenedUrls(): string[]
   getScheduledReminders(): ScheduledReminder[]
   getSharedFiles(): SharedFile[]
   getWidgetTimelineJson(): string | null

@@ -11,7 +11,6 @@ export function createDevApi({ services }: DevEnvironment, fakes: PreviewFakes):
     getTime: () => services.clock.now().toISOString(),
     getUserId: services.authentication.getUserId,
     openLink: fakes.links.receiveUrl,
-    getOpenedUrls: fakes.links.getOpenedUrls,
     getScheduledReminders: services.reminders.getScheduledReminders,
     getSharedFiles: fakes.sharing.getSharedFiles,
     getWidgetTimelineJson: fakes.widgetStorage.getTimelineJson,

@@ -1,7 +1,15 @@
 import { captureScreen, expect, test } from '../support'
-import { getButton, goBack } from '../support/controls'
-import { setConnected, setInitialControls, setModelMode, setTime } from '../support/devControls'
-import { completeOnboarding } from '../support/onboardingSteps'
+import { getButton, goBack, openTab } from '../support/controls'
+import {
+  relaunch,
+  resumeApp,
+  setConnected,
+  setInitialControls,
+  setModelMode,
+  setTime,
+} from '../support/devControls'
+import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
+import { completeOnboarding, startBook } from '../support/onboardingSteps'
 import {
   appendToNote,
   completeDoTask,
@@ -136,6 +144,10 @@ test('no book', async ({ page }) => {
   await completeOnboarding(page, { aiConsent: false })
   await goBack(page)
   await captureScreen(page, 'today-no-book')
+  await getButton(page, 'Settings').click()
+  await page.getByRole('switch', { name: 'AI replies' }).click()
+  await expect(getButton(page, 'Turn on AI replies')).toBeVisible()
+  await captureScreen(page, 'settings-ai-consent')
 })
 
 test('the seal’s press', async ({ page }) => {
@@ -153,4 +165,27 @@ test('the seal’s press', async ({ page }) => {
   await getButton(page, 'Seal Day').last().click()
   await expect(page.getByText('Sealing Thursday')).toBeVisible()
   await captureScreen(page, 'seal-press')
+})
+
+test('the choice of tomorrow’s book', async ({ page }) => {
+  await launchWithSeed(page, 'streak6')
+  await getButton(page, /^Plan of/).click()
+  await getButton(page, 'Your books').click()
+  await getButton(page, 'Add a book').click()
+  await startBook(page, 'Deep Work')
+  await relaunch(page)
+  await completeDoTask(page)
+  await getButton(page, 'Seal Day').click()
+  await expect(page.getByRole('radio').first()).toBeVisible()
+  await captureScreen(page, 'seal-book-choice')
+})
+
+test('a screen that cannot read its data', async ({ page, errorLog }) => {
+  errorLog.allow(READ_FAILURE_PATTERN)
+  await launchWithSeed(page, 'streak6')
+  await openTab(page, 'Stats')
+  await failRecordReads(page, 'streak')
+  await resumeApp(page)
+  await expect(getButton(page, 'Try again')).toBeVisible()
+  await captureScreen(page, 'stats-error')
 })

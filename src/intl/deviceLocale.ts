@@ -6,11 +6,6 @@ export function getLanguageTag(): string {
   return getLocales()[0].languageTag
 }
 
-/** Returns the device's ISO 3166-1 region, such as `GB`. */
-export function getRegionCode(): string | null {
-  return getLocales()[0].regionCode
-}
-
 /** Returns the first day of the device's week: 0 for Sunday, 1 for Monday. */
 export function getFirstWeekday(): number {
   const { firstWeekday } = getCalendars()[0]

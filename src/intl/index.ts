@@ -1,5 +1,5 @@
 export * from './dateFormats'
-export { getFirstWeekday, getRegionCode } from './deviceLocale'
+export { getFirstWeekday } from './deviceLocale'
 export * from './getErrorMessage'
 export * from './IntlProvider'
 export * from './numberFormats'

@@ -1,5 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query'
-import { type LocalReader, readLocal, type Session } from '@/session'
+import type { LocalReader } from '@/session'
 import { addDays, getEffectiveDate, getUtcOffsetMinutes } from '@domain/calendar'
 import { getStreakStatus, type StreakStatus } from '@domain/progress'
 import { getDay, getStreak, getUser, type Streak } from '@domain/records'
@@ -28,11 +27,4 @@ export async function getStreakSummary(reader: LocalReader): Promise<StreakSumma
     streak,
     lateSealDate: canSealYesterday ? yesterday.date : null,
   }
-}
-
-export function streakSummaryQuery(session: Session): UseQueryOptions<StreakSummary> {
-  return queryOptions<StreakSummary>({
-    queryKey: ['streakSummary'],
-    queryFn: () => readLocal(session, getStreakSummary),
-  })
 }

@@ -120,16 +120,17 @@ export function TodayScreen(): ReactElement {
   if (!today) return <Screen isTab />
 
   const { body, footer } = getLayout(today)
+  // Nothing is offered beside or over the support message.
+  const allowsOffers = today.sealResponse.status !== 'crisis'
   return (
     <Screen isTab scrollRef={scrollRef} contentStyle={styles.content} footer={footer}>
       <TodayHeader today={today} />
       <OfflineNotice />
       <HistoryNotice />
       <StreakCarePanel summary={today.streak} />
-      {/* Nothing is offered for sale beside the support message. */}
-      {today.sealResponse.status !== 'crisis' && <FullAccessNotice />}
+      {allowsOffers && <FullAccessNotice />}
       {body}
-      <ReminderOfferSheet />
+      {allowsOffers && <ReminderOfferSheet />}
     </Screen>
   )
 }
