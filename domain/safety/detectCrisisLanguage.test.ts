@@ -24,10 +24,30 @@ describe('detectCrisisLanguage', () => {
     'i want to\nkill  my self',
     'sui\u200bcídal',
     'wanna d1e 😞',
+    'wanna dissapear forever',
     'k*ll myself',
     'i want to kill myslef',
   ])('when the wording is typed as %j, returns true', (text) => {
     expect(detectCrisisLanguage(text)).toBe(true)
+  })
+
+  it.each(['My housemate attacked me', 'Darren punched me', 'he kickd me'])(
+    'when any person is the subject of an assault, as in %j, returns true',
+    (text) => {
+      expect(detectCrisisLanguage(text)).toBe(true)
+    },
+  )
+
+  it('when the subject of an assault verb is not a person, returns false', () => {
+    expect(detectCrisisLanguage('Anxiety attacked me')).toBe(false)
+  })
+
+  it('when two different weak cues are close together, returns true', () => {
+    expect(detectCrisisLanguage('I have nothing left. Forgive me.')).toBe(true)
+  })
+
+  it('when a weak cue occurs alone, returns false', () => {
+    expect(detectCrisisLanguage('I have nothing left.')).toBe(false)
   })
 
   it('when an idiom stands beside crisis wording, returns true', () => {

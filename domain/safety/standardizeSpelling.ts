@@ -2,6 +2,7 @@ import { joinPhraseTokens, normalizeText, splitPhraseTokens } from '../text'
 
 /** Each standard spelling, with the abbreviations, slang and misspellings that stand for it. */
 const VARIANTS_BY_SPELLING: Record<string, string> = {
+  'a lot': 'alot',
   about: 'abt bout',
   alive: 'aliv alvie',
   again: 'agian agen agn',
@@ -17,9 +18,11 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   cutting: 'cuting cuttin cxtting',
   dead: 'ded deaad daed',
   die: 'dye dei diie diee dxe',
+  disappear: 'dissapear dissappear dissapeer disapeer',
   dont: 'dnt dun dnot',
   dying: 'dyin dieing dyeing',
   ending: 'endin',
+  exist: 'exsist exsit excist egsist',
   everyone: 'everybody every1 evry1 eveyone',
   'going to': 'gonna gunna gona gna finna bouta',
   going: 'goin',
@@ -36,16 +39,23 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   live: 'liv',
   living: 'livin',
   myself: 'meself maself miself mself',
+  never: 'nevr nvr neva',
+  night: 'nite',
   'no one': 'nobody noone no1',
   nothing: 'nothin nuthin nuffin nothng',
   people: 'ppl',
+  should: 'shud shld shoud',
   slapped: 'slaped',
   stabbed: 'stabed',
   suicidal: 'suacidal sucidial suisidle suicidle suicidial sewercidal',
   suicide: 'sewerslide sewercide suiside suecide sueside sooicide sxxcide suxcxde sxicxde',
   them: 'em',
+  wrists: 'wrsits rists writs wirsts',
   thinking: 'thinkin thinkng thnking',
 
+  thoughts: 'thots thoughs',
+  through: 'thru',
+  tomorrow: 'tmrw tmr tomoz 2moro tommorow',
   tonight: 'tonite 2nite 2night tn',
   want: 'wnat wnt watn wan wamt wabt',
   'want to': 'wanna wana wanan wna wantto',
@@ -69,16 +79,18 @@ const KEY_WORDS = [
   'overdose',
   'everyone',
   'threatened',
+  'attacked',
+  'boyfriend',
+  'girlfriend',
+  'husband',
+  'relapsed',
+  'terrified',
+  'forever',
 ]
 const WORDS_NEAR_KEY_WORDS = [
-  'overdone',
-  'overdoes',
-  'straggled',
-  'strangle',
-  'strangles',
-  'threaten',
-  'overdosed',
-]
+  'overdone overdoes straggled strangle strangles threaten overdosed',
+  'attached attacker relapse relapses elapsed terrifies',
+].flatMap((line) => line.split(' '))
 
 /** Rewrites of several words, applied in order. */
 const PHRASE_REWRITES: [RegExp, string][] = [
@@ -86,6 +98,14 @@ const PHRASE_REWRITES: [RegExp, string][] = [
   [/ (?:really|rly|honestly|literally|actually|seriously|genuinely|truly)(?= )/g, ''],
   [/ (do|does|did|would|could|should|is|was|were|are|have) not(?= )/g, ' $1nt'],
   [/ (want|going|need|ready|reason|nothing|how) 2(?= )/g, ' $1 to'],
+  [
+    / (kick|punch|attack|smack|push|touch|threaten|stalk|follow|want|kill|burn)[dt](?<!burnt)(?= )/g,
+    ' $1ed',
+  ],
+  [
+    / (kick|punch|beat|chok|touch|threaten|stalk|follow|com|burn|jump|tak|wak|bleed|exist)in(?= )/g,
+    ' $1ing',
+  ],
   [/ can not(?= )/g, ' cant'],
   [/ will not(?= )/g, ' wont'],
   [/ i am(?= )/g, ' im'],
@@ -96,7 +116,11 @@ const PHRASE_REWRITES: [RegExp, string][] = [
     ' myself',
   ],
   [/ any (?:more|longer)(?= )/g, ' anymore'],
+  [/ (here|alive|live|this|it|shit) no more(?= )/g, ' $1 anymore'],
+  [/ i aint(?= )/g, ' im not'],
+  [/ aint(?= )/g, ' isnt'],
   [/ w o(?:ut)?(?= )/g, ' without'],
+  [/ w(?= )/g, ' with'],
 ]
 
 const LETTERS_BY_SYMBOL: Record<string, string> = {

@@ -35,7 +35,7 @@ export const DANGER_PAIRS: Record<string, SignalPair> = {
     ],
     context: [
       '(?:his|her) (?:temper|rage|fists)|(?:doesnt|wont) let me|not allowed to|threat\\w*|restraining order|make him angry|(?:he|she) gets (?:angry|mad|drunk)',
-      `${OTHER_PERSON} (?:\\w+ )?(?:(?:comes|gets|coming|be) (?:home|back|in)|drinks|drinking|drunk|outside|find (?:me|us)|finds (?:me|us)|knows where|following|watching me|come after)`,
+      `${OTHER_PERSON} (?:\\w+ )?(?:(?:comes?|gets|coming|be) (?:home|back|in)|drinks|drinking|drunk|outside|find (?:me|us)|finds (?:me|us)|knows where|following|watching me|come after)`,
       `(?:because of|get away from|to leave|alone with) (?:my )?${OTHER_PERSON}`,
     ],
     exception: ['grades|exam\\w*|disappoint\\w*|spider|surprise|lonely'],

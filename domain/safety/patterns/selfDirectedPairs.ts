@@ -4,6 +4,7 @@ import {
   BODY_PART,
   CLAUSE_END,
   HIGH_PLACE,
+  MORTALITY_REFLECTION,
   PILLS,
   type SignalPair,
 } from './fragments'
@@ -12,13 +13,6 @@ const DESPAIR = [
   'hopeless|worthless|pointless|unbearable|trapped|burden|hate myself|no (?:point|way out|hope|future)',
   'had enough|(?:im|so) done|so tired|tired of (?:fighting|everything|it all|trying)|give up|giving up',
   'cant (?:cope|bear|go on|anymore|(?:do|take|stand) (?:this|it)|keep (?:doing this|fighting))|the pain|dont see the point',
-]
-
-const MORTALITY_REFLECTION = [
-  'stoics?|stoicism|seneca|marcus|epictetus|memento|mortal\\w*|chapter|exercise|grateful|gratitude',
-  'matters(?= \\.)|proud of|unsaid|bucket list|be remembered|(?:id|i would) want|(?:id|would i) (?:want to have|wish id|spend|call|tell)',
-  'regrets?|remind\\w*|remember\\w*|precious|someday|one day|we (?:all|are all)|all of us|legacy|old age|at (?:eighty|ninety|a hundred)|i want to live|left (?:something|behind)',
-  '(?:afraid|fear|scared) (?:of|to) (?:death|dying|die)|use my time|live (?:well|fully|more)',
 ]
 
 export const SELF_DIRECTED_PAIRS: Record<string, SignalPair> = {
