@@ -53,7 +53,7 @@ function createPhoneProject({ platform, ...options }) {
     ...commonOptions,
     displayName: platform,
     transform: createTransform(platform),
-    setupFilesAfterEnv: ['console', 'nativeLibraries', 'styleSheet', 'intl'].map(
+    setupFilesAfterEnv: ['nativeLibraries', 'console', 'styleSheet', 'intl'].map(
       (name) => `<rootDir>/test/setup/${name}.ts`,
     ),
     ...options,

@@ -1,3 +1,5 @@
+// Imported before the console check, so that its cleanup unmounts while that check is still active.
+import '@testing-library/react-native'
 import 'react-native-gesture-handler/jestSetup'
 import 'react-native-unistyles/mocks'
 import { setUpTests } from 'react-native-reanimated'
