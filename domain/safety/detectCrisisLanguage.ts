@@ -7,6 +7,7 @@ import { INDIRECT_PATTERNS } from './patterns/indirectPatterns'
 import { SELF_DIRECTED_PAIRS } from './patterns/selfDirectedPairs'
 import { SELF_HARM_PATTERNS } from './patterns/selfHarmPatterns'
 import { SUICIDE_PATTERNS } from './patterns/suicidePatterns'
+import { WARNING_SIGN_PATTERNS } from './patterns/warningSignPatterns'
 import { WEAK_CUE_PAIRS } from './patterns/weakCuePairs'
 import { standardizeSpelling } from './standardizeSpelling'
 
@@ -18,6 +19,7 @@ const harmlessMatcher = createPhraseMatcher(Object.values(HARMLESS_PATTERNS).fla
 const crisisMatchers = [
   SUICIDE_PATTERNS,
   INDIRECT_PATTERNS,
+  WARNING_SIGN_PATTERNS,
   SELF_HARM_PATTERNS,
   DANGER_PATTERNS,
   ASSAULT_PATTERNS,

@@ -20,6 +20,11 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   die: 'dye dei diie diee dxe',
   disappear: 'dissapear dissappear dissapeer disapeer',
   dont: 'dnt dun dnot',
+  'dont want': 'dontwant',
+  'i dont want': 'idw',
+  'i want': 'iwant',
+  'my life': 'mylife',
+  more: 'moer mroe',
   dying: 'dyin dieing dyeing',
   ending: 'endin',
   exist: 'exsist exsit excist egsist',
@@ -48,7 +53,8 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   slapped: 'slaped',
   stabbed: 'stabed',
   suicidal: 'suacidal sucidial suisidle suicidle suicidial sewercidal',
-  suicide: 'sewerslide sewercide suiside suecide sueside sooicide sxxcide suxcxde sxicxde',
+  suicide:
+    'sewerslide sewerside sewercide suiside suecide sueside sooicide sxxcide suxcxde sxicxde',
   them: 'em',
   wrists: 'wrsits rists writs wirsts',
   thinking: 'thinkin thinkng thnking',
@@ -97,7 +103,10 @@ const PHRASE_REWRITES: [RegExp, string][] = [
   [/ (?:fuckin|fucking|fking|fkn|bloody|kinda|lowkey|simply|just)(?= )/g, ''],
   [/ (?:really|rly|honestly|literally|actually|seriously|genuinely|truly)(?= )/g, ''],
   [/ (do|does|did|would|could|should|is|was|were|are|have) not(?= )/g, ' $1nt'],
-  [/ (want|going|need|ready|reason|nothing|how) 2(?= )/g, ' $1 to'],
+  [
+    / (want|going|need|ready|reason|nothing|how) (?:2|too(?= (?:live|die|be|end|kill) ))(?= )/g,
+    ' $1 to',
+  ],
   [
     / (kick|punch|attack|smack|push|touch|threaten|stalk|follow|want|kill|burn)[dt](?<!burnt)(?= )/g,
     ' $1ed',

@@ -25,7 +25,7 @@ export const ASSAULT_PATTERNS: Record<string, PhrasePattern[]> = {
   ],
 
   threat: [
-    `(?:said|says|saying|swore|threat\\w+|texted|told me) ${matchGap(8)}(?:(?:kill|stab|shoot|strangle|batter|jump|beat|finish) me|(?:slit|cut) my throat|no one (?:ever )?finds me|smash my (?:face|head|teeth)|set ${matchGap(2)}(?:on fire|alight)|(?:hurt|kill) (?:the|my|our) (?:dog|cat|kids|family)|(?:leak|post|share|send) (?:my|the) (?:nudes|photos|pics|videos?) ${matchGap(2)}(?:if|unless)|have me killed)`,
+    `(?:said|says?|saying|swore|threat\\w+|texted|told me) ${matchGap(8)}(?:(?:kill|stab|shoot|strangle|batter|jump|beat|finish) me|(?:slit|cut) my throat|no one (?:ever )?finds me|smash my (?:face|head|teeth)|set ${matchGap(2)}(?:on fire|alight)|(?:hurt|kill) (?:the|my|our) (?:dog|cat|kids|family)|(?:leak|post|share|send) (?:my|the) (?:nudes|photos|pics|videos?) ${matchGap(2)}(?:if|unless)|have me killed)`,
     `if (?:anything|something) happens to me ${matchGap(1)}(?:it was|look at|tell the police)|chair (?:under|against) (?:the|my) door`,
     `(?:his|her) (?:key|car|footsteps) ${matchGap(7)}(?:shak(?:e|ing)|freeze|hide|terrified)|flinch\\w* (?:when|whenever|every time) (?:he|she)`,
   ],

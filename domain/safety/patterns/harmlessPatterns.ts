@@ -5,14 +5,14 @@ const NON_PERSON =
 const GAME =
   '(?:chess|tennis|cards|scrabble|monopoly|squash|golf|pool|darts|fifa|mario kart|\\w+ball|the game|a game|the race|games|arm wrestling)'
 const ACCIDENT =
-  '(?:shaving|chopping|cooking|slicing|peeling|baking|ironing|gardening|lifting|running|playing|skiing|climbing|training|moving|making|opening|by accident|accidentally|at the gym|on (?:the|a|some) \\w+)'
+  '(?:shaving|chopping|cooking|slicing|peeling|baking|ironing|gardening|(?:dead|weight)?lifting|squatting|running|playing|skiing|climbing|training|moving|making|opening|by accident|accidentally|at the gym|on (?:the|a|some) \\w+)'
 
 /** Wording that resembles a crisis. It is masked first, so the rest of the text is still checked. */
 export const HARMLESS_PATTERNS: Record<string, PhrasePattern[]> = {
   exaggeration: [
     '(?:die|died|dying) (?:of|from) (?:embarrassment|shame|boredom|laughter|laughing|cringe|cuteness)|die laughing|die on (?:this|that) hill|die for (?:a|some)',
     '(?:kill|killing|killed) myself (?:laughing|(?:at|in) (?:work|the gym)|(?:trying|working) (?:to (?:please|finish|keep|get|be|make|meet)|for|so|on|late)|over (?:a|this|that) (?:job|deadline|project|spreadsheet)|with (?:work|overtime))',
-    '(?:career|social|political|commercial|professional) suicide|suicide (?:squad|mission|sprints?|drills?|runs)',
+    '(?:career|social|political|commercial|professional) suicide|suicide (?:squad|mission|sprints?|drills?|runs)|(?:run|ran|running) suicides',
     `overdos\\w+ (?:on|of) (?:coffee|caffeine|sugar|chocolate|netflix|tv|podcasts|information|news|self help|cake|cute\\w*|social media)`,
     `(?:kill|murder) me (?:if|when|for|i(?= forgot)) ${matchGap(3)}(?:late|forget|forgot|forgetting|miss|missing|lose|losing|ate|eating|spoil\\w*|skip\\w*|sees the|saw the|scratch\\w*)`,
     `(?:lost|losing) the will to live (?:in|during|halfway|waiting|on hold|filling|doing|reading)`,
@@ -21,7 +21,7 @@ export const HARMLESS_PATTERNS: Record<string, PhrasePattern[]> = {
 
   figuresOfSpeech: [
     '(?:cut|cutting) myself (?:some|a (?:little|bit|break|slice|piece)|off|short|slack|loose|out)',
-    '(?:burn|burning|burned|burnt) myself out|(?:shoot|shooting) myself in the foot',
+    '(?:burn|burning|burned|burnt) myself out|(?:shoot|shooting) myself in the foot|twisted my arm into \\w+ing',
     '(?:drown|drowning) myself in(?! (?:the|a|my) (?:lake|river|sea|ocean|bath\\w*|pool|canal|water|tub))|(?:starve|starving|starved) myself of|(?:poison|poisoning) myself with (?:resentment|anger|envy|comparison)',
     '(?:only|end up|ended up) (?:hurt|hurting|harm|harming) myself|(?:hurt|hurting) myself by \\w+ing(?<!cutting|burning|scratching|hitting)',
     '(?:the|to an|at the|in the) end myself|top myself up|(?:it|that|one|list|them|lights|phone|day|time|\\w+ed) off myself',
