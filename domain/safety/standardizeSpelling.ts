@@ -58,7 +58,6 @@ const VARIANTS_BY_SPELLING: Record<string, string> = {
   them: 'em',
   wrists: 'wrsits rists writs wirsts',
   thinking: 'thinkin thinkng thnking',
-
   thoughts: 'thots thoughs',
   through: 'thru',
   tomorrow: 'tmrw tmr tomoz 2moro tommorow',
@@ -103,10 +102,7 @@ const PHRASE_REWRITES: [RegExp, string][] = [
   [/ (?:fuckin|fucking|fking|fkn|bloody|kinda|lowkey|simply|just)(?= )/g, ''],
   [/ (?:really|rly|honestly|literally|actually|seriously|genuinely|truly)(?= )/g, ''],
   [/ (do|does|did|would|could|should|is|was|were|are|have) not(?= )/g, ' $1nt'],
-  [
-    / (want|going|need|ready|reason|nothing|how) (?:2|too(?= (?:live|die|be|end|kill) ))(?= )/g,
-    ' $1 to',
-  ],
+  [/ (want|going|need|ready|reason|nothing|how) 2(?= )/g, ' $1 to'],
   [
     / (kick|punch|attack|smack|push|touch|threaten|stalk|follow|want|kill|burn)[dt](?<!burnt)(?= )/g,
     ' $1ed',
@@ -115,6 +111,8 @@ const PHRASE_REWRITES: [RegExp, string][] = [
     / (kick|punch|beat|chok|touch|threaten|stalk|follow|com|burn|jump|tak|wak|bleed|exist)in(?= )/g,
     ' $1ing',
   ],
+  [/ too(?= (?:live|die|be|end|kill) )/g, ' to'],
+  [/ be hear(?= )/g, ' be here'],
   [/ can not(?= )/g, ' cant'],
   [/ will not(?= )/g, ' wont'],
   [/ i am(?= )/g, ' im'],
