@@ -15,7 +15,7 @@ const CLAUSE_BOUNDARY = /[,;:(–—]|\s(?:but|because|so that|and then|and I)\s
 
 /** A diary entry often drops its subject, as in "Moved the charger". */
 const LEADING_PAST_VERB =
-  /^([A-Z][a-z]{2,}ed|Read|Put|Left|Made|Went|Took|Felt|Kept|Wrote|Sat|Got) /
+  /^([A-Z][a-z]{2,}ed|Read|Put|Left|Made|Went|Took|Felt|Kept|Wrote|Sat|Got) (?!by |in a )/
 
 const MAX_CLAUSE_WORD_COUNT = 16
 

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import { OfflineNotice, useErrorToast } from '@/feedback'
 import type { StackNavigation } from '@/routes'
 import { useSession } from '@/session'
-import { Screen, showToast, TextLink } from '@/ui'
+import { hideToast, Screen, showToast, TextLink } from '@/ui'
 import type { TaskDetail } from '../../operations/getTaskDetail'
 import { skipTask } from '../../operations/skipTask'
 
@@ -17,6 +17,7 @@ function SkipLink({ task }: Pick<TaskDetail, 'task'>): ReactElement {
   const skip = useMutation({
     mutationFn: () => skipTask(session, task),
     onSuccess({ isBookFinished }) {
+      hideToast()
       if (isBookFinished) return navigation.replace('BookCompletion', { planId: task.planId })
       navigation.goBack()
       showToast({ message: t`Skipped. You can still do it from your plan.` })

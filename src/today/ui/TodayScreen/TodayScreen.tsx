@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
 import { FullAccessNotice } from '@/billing'
 import { OfflineNotice } from '@/feedback'
@@ -21,6 +20,7 @@ import { NoBookActions, NoBookView } from './NoBookView'
 import { OpenTasksView } from './OpenTasksView'
 import { SealedView } from './SealedView'
 import { TodayHeader } from './TodayHeader'
+import { useScrollReset } from './useScrollReset'
 
 function SealDayButton({ today }: { today: Today }): ReactElement {
   const { t } = useLingui()
@@ -105,18 +105,14 @@ function getLayout(today: Today): TodayLayout {
   }
 }
 
+/** Changes when the page's content is replaced. */
+function getContentKey({ agenda: { day, openTasks } }: Today): string {
+  return [day.date, day.sealed, openTasks.length > 0].join()
+}
+
 export function TodayScreen(): ReactElement {
   const { data: today } = useQuery(todayQuery(useSession()))
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
-  const date = today?.agenda.day.date
-  const isSealed = today?.agenda.day.sealed
-  const hasOpenTasks = Boolean(today?.agenda.openTasks.length)
-
-  // Each of these changes replaces the page's content.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false })
-  }, [date, isSealed, hasOpenTasks])
-
+  const scrollRef = useScrollReset(today && getContentKey(today))
   if (!today) return <Screen isTab />
 
   const { body, footer } = getLayout(today)
