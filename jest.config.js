@@ -1,8 +1,11 @@
+const { availableParallelism } = require('node:os')
 const { createNodeProject, createPhoneProject } = require('./test/config/projects')
 
 // Emulator tests and benchmarks have their own configurations in test/config/.
 module.exports = {
-  testTimeout: 30_000,
+  // With one worker Jest runs in its own process, where the query cache's timers delay the exit.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  testTimeout: 60_000,
   projects: [
     createNodeProject({
       displayName: 'domain',

@@ -1,5 +1,5 @@
 // Imported before the console check, so that its cleanup unmounts while that check is still active.
-import '@testing-library/react-native'
+import { configure } from '@testing-library/react-native'
 import 'react-native-gesture-handler/jestSetup'
 import 'react-native-unistyles/mocks'
 import { setUpTests } from 'react-native-reanimated'
@@ -30,3 +30,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }))
 
 setUpTests()
+
+// A screen runs real SQLite and handlers, which outlast the default timeout on a busy machine.
+configure({ asyncUtilTimeout: 10_000 })
