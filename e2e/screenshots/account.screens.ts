@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
 import { deleteAccount, linkIdentity, openSettings, startDevice } from '../support/accountSteps'
 import { getButton } from '../support/controls'
-import { relaunch, resumeApp, setConnected, setSignInMode } from '../support/devControls'
+import { getUserId, relaunch, resumeApp, setConnected, setSignInMode } from '../support/devControls'
 
 async function relaunchWithoutAuthSession(page: Page) {
   await page.evaluate(() => {
@@ -67,7 +67,17 @@ test('a credential in use, then an account deleted elsewhere', async ({
   await expect(page.getByText('As a guest you have')).toBeVisible()
   await captureScreen(page, 'sign-in-conflict', { small: true, largeText: true })
 
+  errorLog.allow(/ERR_FAILED|RPC_ERROR/)
+  const guestId = await getUserId(page)
+  await page.route(/documents:batchGet/, (route) =>
+    route.request().postData()?.includes(guestId) ? route.continue() : route.abort(),
+  )
   await getButton(page, 'Sign in to that account').click()
+  await expect(page.getByRole('heading', { name: 'Finish signing in' })).toBeVisible()
+  await captureScreen(page, 'sign-in-unfinished')
+
+  await page.unroute(/documents:batchGet/)
+  await getButton(page, 'Open my account').click()
   await expect(getButton(page, 'Settings')).toBeVisible()
   await deleteAccount(otherDevice)
   await resumeApp(page)

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, expect, test } from '../support'
+import { linkIdentity, openSettings, signIn, startDevice } from '../support/accountSteps'
 import { getButton, goBack, openTab } from '../support/controls'
-import { setConnected, setModelMode, setTime } from '../support/devControls'
+import { resumeApp, setConnected, setModelMode, setTime } from '../support/devControls'
 import { autoDismissUnlocks, getMessageField, openChat, sendMessage } from '../support/mentorSteps'
 import {
   completeDoTask,
@@ -162,4 +163,35 @@ test('unlock', async ({ page }) => {
   }
   await expect(declineButton).toBeVisible()
   await captureScreen(page, 'mentor-unlocked', ALL_SIZES)
+})
+
+test('chat at the paid limit', async ({ page }) => {
+  await launchWithSeed(page, 'day1')
+  await openChat(page)
+  for (let remainingCount = 50; remainingCount > 0; remainingCount--) {
+    await expectRemainingCount(page, remainingCount)
+    await sendMessage(page, 'What should I try next?')
+  }
+  await expect(page.getByText('That’s 50 for today')).toBeVisible()
+  await captureScreen(page, 'chat-paid-limit')
+})
+
+test('chat after another device switches AI replies off', async ({ page, openSecondDevice }) => {
+  const testLogin = await startDevice(page, 'day1')
+  await openSettings(page)
+  await linkIdentity(page, 'Google')
+  await goBack(page)
+  await openChat(page)
+
+  const otherDevice = await openSecondDevice()
+  await startDevice(otherDevice, undefined, { testLogin })
+  await signIn(otherDevice, 'Google')
+  await openSettings(otherDevice)
+  await otherDevice.getByRole('switch', { name: 'AI replies' }).click()
+
+  await expect(async () => {
+    await resumeApp(page)
+    await expect(page.getByText('AI replies are off')).toBeVisible({ timeout: 2000 })
+  }).toPass()
+  await captureScreen(page, 'chat-ai-off')
 })

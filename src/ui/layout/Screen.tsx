@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar'
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
@@ -36,7 +35,6 @@ export interface ScreenProps {
   isTab?: boolean
   /** Styles the body, which fills the free height: use it for `gap` or `justifyContent`. */
   contentStyle?: StyleProp<ViewStyle>
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>
   testID?: string
   children?: ReactNode
 }
@@ -53,7 +51,6 @@ export function Screen({
   hasGutter = true,
   isTab = false,
   contentStyle,
-  scrollRef,
   testID,
   children,
 }: ScreenProps): ReactElement {
@@ -111,7 +108,6 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
-            ref={scrollRef}
             bottomOffset={Math.max(footerHeight - footerPadding, 0) + space.xxxl}
             bounces={!header}
             keyboardDismissMode="interactive"

@@ -20,7 +20,6 @@ import { NoBookActions, NoBookView } from './NoBookView'
 import { OpenTasksView } from './OpenTasksView'
 import { SealedView } from './SealedView'
 import { TodayHeader } from './TodayHeader'
-import { useScrollReset } from './useScrollReset'
 
 function SealDayButton({ today }: { today: Today }): ReactElement {
   const { t } = useLingui()
@@ -105,29 +104,30 @@ function getLayout(today: Today): TodayLayout {
   }
 }
 
-/** Changes when the page's content is replaced. */
+/** Changes when the page's content is replaced, which then starts at its top. */
 function getContentKey({ agenda: { day, openTasks } }: Today): string {
   return [day.date, day.sealed, openTasks.length > 0].join()
 }
 
 export function TodayScreen(): ReactElement {
   const { data: today } = useQuery(todayQuery(useSession()))
-  const scrollRef = useScrollReset(today && getContentKey(today))
   if (!today) return <Screen isTab />
 
   const { body, footer } = getLayout(today)
   // Nothing is offered beside or over the support message.
   const allowsOffers = today.sealResponse.status !== 'crisis'
   return (
-    <Screen isTab scrollRef={scrollRef} contentStyle={styles.content} footer={footer}>
-      <TodayHeader today={today} />
-      <OfflineNotice />
-      <HistoryNotice />
-      <StreakCarePanel summary={today.streak} />
-      {allowsOffers && <FullAccessNotice />}
-      {body}
+    <>
+      <Screen key={getContentKey(today)} isTab contentStyle={styles.content} footer={footer}>
+        <TodayHeader today={today} />
+        <OfflineNotice />
+        <HistoryNotice />
+        <StreakCarePanel summary={today.streak} />
+        {allowsOffers && <FullAccessNotice />}
+        {body}
+      </Screen>
       {allowsOffers && <ReminderOfferSheet />}
-    </Screen>
+    </>
   )
 }
 
