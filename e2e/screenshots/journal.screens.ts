@@ -2,7 +2,12 @@ import { captureScreen, expect, test } from '../support'
 import { getButton, goBack, openTab } from '../support/controls'
 import { relaunch, setConnected } from '../support/devControls'
 import { failRecordReads, READ_FAILURE_PATTERN } from '../support/failRecordReads'
-import { getNoteRow, getSearchField, openNoteActions } from '../support/journalSteps'
+import {
+  getNoteRow,
+  getSearchField,
+  openFirstPractice,
+  openNoteActions,
+} from '../support/journalSteps'
 import {
   appendToNote,
   getNoteField,
@@ -96,7 +101,7 @@ test('journal on the first day', async ({ page, errorLog }) => {
   await captureScreen(page, 'journal-export-error')
 })
 
-test('journal while the history downloads', async ({ page }) => {
+test('each tab while the history downloads', async ({ page }) => {
   await launchWithSeed(page, 'freeTier')
   // The preview keeps SQLite in IndexedDB. Without it, the next launch pulls the whole account.
   await page.evaluate(async () => {
@@ -110,6 +115,21 @@ test('journal while the history downloads', async ({ page }) => {
   await openTab(page, 'Journal')
   await expect(page.getByText('More notes are on their way')).toBeVisible()
   await captureScreen(page, 'journal-loading')
+  await getButton(page, 'Search your notes').click()
+  await getSearchField(page).fill('minute')
+  await captureScreen(page, 'journal-search-loading')
+  await getButton(page, 'Cancel').click()
+  await openTab(page, 'Today')
+  await captureScreen(page, 'today-loading')
+  await openTab(page, 'Manifest')
+  await captureScreen(page, 'manifest-loading')
+  await openFirstPractice(page)
+  await captureScreen(page, 'practice-loading')
+  await goBack(page)
+  await openTab(page, 'Stats')
+  await captureScreen(page, 'stats-loading')
+  await getButton(page, 'Ring history').click()
+  await captureScreen(page, 'ring-history-loading')
 })
 
 test('journal with an unsaved note', async ({ page }) => {
